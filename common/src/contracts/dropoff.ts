@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '../limits.ts';
+import { categoryIdSchema } from './category.ts';
+import { queryLatSchema, queryLngSchema, queryNumberSchema } from './query.ts';
+
+/** What a drop-off point can be known to take. Finer than a category: a battery box takes no paint. */
+export const MATERIAL_IDS = [
+  'glass',
+  'paper',
+  'cardboard',
+  'drink_cartons',
+  'plastic',
+  'cans',
+  'deposit',
+  'clothes',
+  'shoes',
+  'food',
+  'garden',
+  'general',
+  'batteries',
+  'car_batteries',
+  'bulbs',
+  'medicines',
+  'paint',
+  'chemicals',
+  'engine_oil',
+  'cooking_oil',
+  'small_appliances',
+  'large_appliances',
+  'scrap_metal',
+  'wood',
+  'rubble',
+  'bulky',
+  'tyres',
+] as const;
+export const materialIdSchema = z.enum(MATERIAL_IDS);
+export type MaterialId = z.infer<typeof materialIdSchema>;
+
+export const dropOffPointSchema = z.object({
+  id: z.string(),
+  name: z.string().describe('Empty where the source gives none'),
+  lat: z.number(),
+  lng: z.number(),
+  categories: z.array(categoryIdSchema),
+  materials: z.array(materialIdSchema).describe('Empty where the source lists none'),
+  source: z.enum(['curated', 'places']),
+  openingHours: z.string().nullable(),
+  credit: z.string().nullable(),
+});
+export type DropOffPoint = z.infer<typeof dropOffPointSchema>;
+
+export const dropOffQuerySchema = z.object({
+  lat: queryLatSchema,
+  lng: queryLngSchema,
+  radius: queryNumberSchema
+    .pipe(z.number().positive().max(MAX_RADIUS_KM))
+    .default(DEFAULT_RADIUS_KM),
+  category: categoryIdSchema.optional(),
+});
