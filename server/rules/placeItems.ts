@@ -1,0 +1,57 @@
+import type { CategoryId } from '@binocle/common';
+import type { Item } from '../models/itemModel.ts';
+import type { RegionBin, RegionRule, RegionRules, Stream } from '../models/ruleModel.ts';
+
+export type Destination = { categoryId: CategoryId; bin: RegionBin };
+export type Exception = Destination & { conditionId: string };
+export type Placement = Destination & { item: Item; exceptions: Exception[] };
+
+/**
+ * Follows item → kind → stream → bin for every item. An item whose rule leads to no bin, which
+ * only an override left dangling by a release can cause, is left out rather than guessed.
+ */
+export function placeItems(items: Item[], region: RegionRules): Placement[] {
+  const destinations = new Map(
+    region.streams.map((stream) => [stream.id, findDestination(stream, region)]),
+  );
+  const rules = new Map(region.rules.map((rule) => [`${rule.subject} ${rule.subjectId}`, rule]));
+
+  return items.flatMap((item) => {
+    const rule = nearerRule(rules.get(`item ${item.itemKey}`), rules.get(`kind ${item.kindId}`));
+    const destination = rule && destinations.get(rule.streamId);
+    if (!destination) return [];
+
+    const byState = Object.entries(rule.exceptions).flatMap(([conditionId, streamId]) => {
+      const other = destinations.get(streamId);
+      return other && other.bin !== destination.bin ? [{ ...other, conditionId }] : [];
+    });
+    return [
+      {
+        ...destination,
+        item,
+        exceptions: [...byState, ...exceptionsByHome(destination.bin, region)],
+      },
+    ];
+  });
+}
+
+/** The nearest layer wins, and within a layer an item's rule beats its kind's. */
+function nearerRule(itemRule?: RegionRule, kindRule?: RegionRule): RegionRule | undefined {
+  if (!itemRule || !kindRule) return itemRule ?? kindRule;
+  return itemRule.distance <= kindRule.distance ? itemRule : kindRule;
+}
+
+/** A stream that no bin takes here goes where its fallback goes. */
+function findDestination(stream: Stream, region: RegionRules): Destination | undefined {
+  const bin = region.bins.find(({ id }) => id === region.binIdByStream.get(stream.id));
+  if (bin) return { categoryId: stream.categoryId, bin };
+  const fallback = region.streams.find(({ id }) => id === stream.fallbackId);
+  return fallback && findDestination(fallback, region);
+}
+
+/** Some homes have another bin in this one's place. */
+function exceptionsByHome(bin: RegionBin, region: RegionRules): Exception[] {
+  const other = region.bins.find(({ id }) => id === bin.unlessBinId);
+  if (!other || !bin.unlessConditionId) return [];
+  return [{ conditionId: bin.unlessConditionId, categoryId: other.categoryId, bin: other }];
+}

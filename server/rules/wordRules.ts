@@ -1,0 +1,82 @@
+import { CATEGORY_IDS, type Bin, type ItemRule, type Language } from '@binocle/common';
+import type { Placement } from './placeItems.ts';
+import { translate, type Vocabulary } from './vocabulary.ts';
+
+/** Who a rule set is worded for. */
+export type Reader = {
+  vocabulary: Vocabulary;
+  language: Language;
+  regionLanguage: Language | null;
+};
+
+export function wordItemRule(placement: Placement, reader: Reader): ItemRule {
+  const { item, categoryId, bin } = placement;
+  return {
+    itemKey: item.itemKey,
+    ...nameAndTerms(item.itemKey, reader),
+    states: item.states,
+    rank: item.rank,
+    kindId: item.kindId,
+    categoryId,
+    binId: bin.id,
+    // A console edit can send a kind to a category that it has no reason of its own for.
+    reason:
+      sentence(`reason.${item.kindId}.${categoryId}`, reader) ||
+      sentence(`category_reason.${categoryId}`, reader),
+    exceptions: placement.exceptions.map((exception) => ({
+      when: sentence(`condition.${exception.conditionId}`, reader),
+      categoryId: exception.categoryId,
+      binId: exception.bin.id,
+    })),
+    tips: chooseTips(placement, reader.vocabulary).map((id) => sentence(`tip.${id}`, reader)),
+  };
+}
+
+/** The bins that some item goes in: those at home first, each group in the order of categories. */
+export function wordBins(placements: Placement[], reader: Reader): Bin[] {
+  const destinations = placements.flatMap((placement) => [placement, ...placement.exceptions]);
+  return [...new Set(destinations.map(({ bin }) => bin))]
+    .sort(
+      (a, b) =>
+        a.requiresDropoff - b.requiresDropoff ||
+        CATEGORY_IDS.indexOf(a.categoryId) - CATEGORY_IDS.indexOf(b.categoryId),
+    )
+    .map((bin) => {
+      const taken = destinations.filter((destination) => destination.bin === bin);
+      return {
+        id: bin.id,
+        categoryId: bin.categoryId,
+        categoryIds: [...new Set([bin.categoryId, ...taken.map(({ categoryId }) => categoryId)])],
+        localName: bin.localName,
+        colourHex: bin.colourHex,
+        requiresDropoff: bin.requiresDropoff === 1,
+        confirmed: bin.sourceUrl !== null,
+        note: bin.noteId && sentence(`note.${bin.noteId}`, reader),
+      };
+    });
+}
+
+function sentence(id: string, { vocabulary, language }: Reader): string {
+  return translate(vocabulary.sentences, language, id) ?? '';
+}
+
+/** People type both their own words and those on the packaging, which are the region's. */
+function nameAndTerms(
+  itemKey: string,
+  { vocabulary, language, regionLanguage }: Reader,
+): Pick<ItemRule, 'name' | 'terms' | 'broadTerms'> {
+  const names = [language, regionLanguage ?? language].flatMap(
+    (each) => translate(vocabulary.names, each, itemKey) ?? [],
+  );
+  const [name = itemKey, ...terms] = new Set(names.flatMap((each) => [each.name, ...each.terms]));
+  const broadTerms = [...new Set(names.flatMap((each) => each.broadTerms))];
+  return { name, terms, broadTerms: broadTerms.length > 0 ? broadTerms : undefined };
+}
+
+/** The item's own tips that suit its category, or failing that its kind's. */
+function chooseTips({ item, categoryId }: Placement, vocabulary: Vocabulary): string[] {
+  const suits = (tipId: string): boolean =>
+    vocabulary.tipCategories.get(tipId)?.includes(categoryId) ?? true;
+  const own = item.tipIds.filter(suits);
+  return own.length > 0 ? own : item.kindTipIds.filter(suits);
+}

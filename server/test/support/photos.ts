@@ -1,0 +1,9 @@
+import sharp from 'sharp';
+
+/** A picture of random grain, ready for a format to be chosen. */
+export function picture(width = 320, height = 240) {
+  const noise = { type: 'gaussian', mean: 128, sigma: 40 };
+  return sharp({ create: { width, height, channels: 3, background: 'grey', noise } });
+}
+
+export const createJpeg = () => picture().jpeg().toBuffer();
