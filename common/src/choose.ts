@@ -56,7 +56,7 @@ export function chooseItem(probabilities: ItemProbabilities, ruleSet: RuleSet): 
 }
 
 /** Likeliest first. A key that the rules lack, or a value that is no probability, is left out. */
-function rankCandidates(probabilities: ItemProbabilities, ruleSet: RuleSet): Candidate[] {
+export function rankCandidates(probabilities: ItemProbabilities, ruleSet: RuleSet): Candidate[] {
   return ruleSet.itemRules
     .map((rule) => ({ rule, probability: probabilities.get(rule.itemKey) ?? 0 }))
     .filter(({ probability }) => probability > 0 && probability <= 1)

@@ -12,3 +12,8 @@ export * from './description.ts';
 export * from './haversine.ts';
 export * from './limits.ts';
 export * from './ruleLookup.ts';
+export { createCatalogue } from './search/catalogue.ts';
+export * from './search/fold.ts';
+export * from './search/itemSearch.ts';
+export { createLexicon } from './search/lexicon.ts';
+export * from './search/matchText.ts';

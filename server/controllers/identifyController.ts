@@ -3,13 +3,13 @@ import {
   findDescriptionFault,
   identifyContextSchema,
   identifyTextSchema,
+  matchText,
   TEXT_MAX_LENGTH,
   TEXT_MIN_LENGTH,
   type DescriptionFault,
 } from '@binocle/common';
 import type { RequestHandler } from 'express';
 import type { Context } from '../context.ts';
-import { identifyText } from '../identification/textIdentifier.ts';
 import { createPhotoQueue } from '../photos/photoQueue.ts';
 import { ApiError } from '../utils/ApiError.ts';
 import { parseInput } from '../utils/parseInput.ts';
@@ -29,8 +29,7 @@ export function postText({ currentRulebook }: Context): RequestHandler {
 
     const rulebook = currentRulebook();
     const ruleSet = rulebook.getRuleSet(requireRegion(rulebook, regionId), language);
-    const languages = [language, ruleSet.regionLanguage ?? language];
-    response.json(chooseItem(identifyText(text, rulebook.vocabulary, languages), ruleSet));
+    response.json(chooseItem(matchText(text, rulebook.textIndex, ruleSet), ruleSet));
   };
 }
 

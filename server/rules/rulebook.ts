@@ -1,6 +1,7 @@
-import type { Language, Region, RuleSet } from '@binocle/common';
+import type { Language, Region, RuleSet, TextIndex } from '@binocle/common';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/connect.ts';
+import { createTextIndex } from '../identification/textIndex.ts';
 import { getRegionLanguage, listRegions } from '../models/regionModel.ts';
 import { getRegionRules, getRulesVersion } from '../models/ruleModel.ts';
 import { placeItems } from './placeItems.ts';
@@ -14,6 +15,7 @@ export type Rulebook = {
   version: number;
   regions: ReadonlyMap<string, Region>;
   vocabulary: Vocabulary;
+  textIndex: TextIndex;
   getRuleSet: (region: Region, language: Language) => RuleSet;
 };
 
@@ -44,6 +46,7 @@ export function loadRulebook(database: Database): Rulebook {
       coverage: bins.some((bin) => bin.confirmed && !bin.requiresDropoff) ? 'local' : 'national',
       checkedOn: regionRules.checkedOn,
       authority: region.authority,
+      language,
       regionLanguage: reader.regionLanguage,
       bins,
       kinds: vocabulary.kinds,
@@ -58,5 +61,5 @@ export function loadRulebook(database: Database): Rulebook {
     return ruleSet;
   }
 
-  return { version, regions, vocabulary, getRuleSet };
+  return { version, regions, vocabulary, textIndex: createTextIndex(vocabulary), getRuleSet };
 }

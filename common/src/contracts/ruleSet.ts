@@ -97,6 +97,7 @@ export const ruleSetSchema = z.object({
   coverage: z.enum(['local', 'national']),
   checkedOn: z.iso.date(),
   authority: authoritySchema.nullable(),
+  language: languageSchema,
   regionLanguage: languageSchema.nullable(),
   bins: z.array(binSchema),
   kinds: z.array(kindSchema),

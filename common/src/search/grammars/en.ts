@@ -1,0 +1,60 @@
+import type { Grammar } from './types.ts';
+
+export const en: Grammar = {
+  stem: (word) =>
+    word
+      .replace(/([il]|ea|oa|ar)ves$/, '$1f')
+      .replace(/(..[^s])s$/, '$1')
+      .replace(/(..)(ie|y)$/, '$1i')
+      .replace(/(.(?:[sxzof]|ch|sh))e$/, '$1'),
+  joinsNouns: false,
+  fillers: `a, an, the, my, our, your, some, any, this, that, these, those, it, its, them, they,
+    i, im, ive, we, you, me, is, are, was, be, been, do, does, have, has, got, should,
+    shall, could, would, must, need, want, know, dont know, dont need, dont want,
+    no longer, anymore, where, wheres, what, whats, which, how, to, go, goes, belong,
+    belongs, put, throw, thrown, throwing, toss, chuck, take, sort, dispose, dispose of,
+    disposing of, disposed of, disposal, get rid, get rid of, rid of, do with, away,
+    out, recycle, recycled, recyclable, recycling, which bin, what bin, i bin, to bin,
+    can i, can we, can you, can be, can a, can an, can the, can my, can this, can it,
+    can old, where can, please, thanks, help, hi, hello, about, old, used, new,
+    unwanted, expired, out of date, spare, dead, small, little, tiny, mini, very, quite,
+    really, completely, totally, still, just, but, etc, eg, other, all, one, two, few,
+    pair of, piece of, pieces of, bit of, bits of, lots of, pile of, set of, kind of,
+    made, something, thing, things, stuff, item, items, object, objects, red, blue,
+    green, yellow, black, white, brown, grey, pink, purple, clear, coloured`,
+  links: `of, for, from, with, in, inside, on, containing, and, or, such as, like, including`,
+  destinations: `go in, goes in, go into, go with, belong in, into the, in the recycling,
+    in recycling, in the bin`,
+  negations: 'not, no, non, without, isnt, arent, except, excluding',
+  substances: {
+    plastic: 'plastic, acrylic, polythene, polypropylene, hdpe, perspex, melamine',
+    glass: 'glass',
+    metal: `metal, metallic, steel, stainless, aluminium, aluminum, tin, iron, cast iron,
+    copper, brass, bronze, zinc, pewter, enamel`,
+    paper: 'paper, cardboard, card, paperboard',
+    wood: 'wood, wooden, bamboo, wicker, oak, plywood',
+    textile: 'textile, fabric, cloth, cotton, wool, woollen, linen, canvas, silk, jute',
+    ceramic: 'ceramic, porcelain, china, clay, terracotta, earthenware, stoneware',
+    rubber: 'rubber, silicone, latex',
+    leather: 'leather, suede',
+    stone: 'stone, concrete, marble, granite',
+    foam: 'foam, polystyrene, styrofoam',
+    bioplastic: 'compostable, biodegradable, bioplastic, pla',
+  },
+  states: {
+    powered: `electric, electrical, electronic, battery, battery powered, battery operated,
+    powered, rechargeable, cordless, wireless, digital, smart, usb, led, bluetooth,
+    solar, light up, flashing, talking, heated, motorised, remote control,
+    remote controlled, plug in, with lights`,
+    not_empty: `full, half full, half empty, nearly empty, almost empty, partly empty, half used,
+    part used, leftover, left, unopened, unused, residue, contents`,
+    dirty: 'dirty, greasy, grease, oily, soiled, stained, contaminated, mouldy, moldy, wet',
+    worn_out: `broken, worn, worn out, torn, ripped, damaged, cracked, smashed, shattered, holes,
+    holey, unusable, tattered`,
+    large: 'large, big, huge, bulky',
+    no_deposit: 'no deposit, non deposit, without deposit, without a deposit, non returnable',
+    empty: 'empty, emptied, finished, used up',
+    clean: 'clean, rinsed, washed',
+    unpowered: 'manual, unpowered',
+  },
+};

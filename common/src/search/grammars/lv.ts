@@ -1,0 +1,36 @@
+import type { Grammar } from './types.ts';
+
+export const lv: Grammar = {
+  stem: (word) => word.replace(/^(.{3,}?)(iem|ais|am|em|as|es|is|us|os|a|e|i|o|u|s)$/, '$1'),
+  joinsNouns: false,
+  fillers: `kur, kā, ko, vai, man, es, ir, mest, izmest, likt, darīt, šķirot, nodot, var, jāmet,
+    vecs, veca, veci, vecas, vecu, lietots, lietota, mazs, kaut kas`,
+  links: 'no, ar, un, priekš, piem',
+  destinations: '',
+  negations: 'ne, nav, bez',
+  substances: {
+    plastic: 'plastmasa',
+    glass: 'stikls',
+    metal: 'metāls, alumīnijs, tērauds',
+    paper: 'papīrs, kartons',
+    wood: 'koks',
+    textile: 'audums, tekstils',
+    ceramic: 'keramika, porcelāns, māls',
+    rubber: 'gumija, silikons',
+    leather: 'āda',
+    stone: 'akmens, betons',
+    foam: 'putuplasts',
+    bioplastic: 'kompostējams, bioplastmasa',
+  },
+  states: {
+    powered: 'elektrisks, elektronisks, baterija',
+    not_empty: 'pilns, pustukšs, atlikums',
+    dirty: 'netīrs, taukains',
+    worn_out: 'saplīsis, salauzts, nolietots',
+    large: 'liels',
+    no_deposit: 'bez depozīta',
+    empty: 'tukšs',
+    clean: 'tīrs',
+    unpowered: 'manuāls',
+  },
+};

@@ -1,0 +1,40 @@
+import type { ItemProbabilities } from '../contracts/identification.ts';
+import type { Language } from '../contracts/language.ts';
+import type { Catalogue } from './catalogue.ts';
+import type { Lexicon } from './lexicon.ts';
+import { readDescription, sum } from './reading.ts';
+import { FIT_EXPONENT, LANGUAGE_WEIGHT, LEAST_FIT, MOST_CERTAIN } from './weights.ts';
+
+export type TextIndex = { catalogue: Catalogue; lexicons: Lexicon[] };
+
+export type ReaderLanguages = { language: Language; regionLanguage: Language | null };
+
+/** Reads a description in every language of the index, and gives the chance of each item. */
+export function matchText(
+  text: string,
+  index: TextIndex,
+  reader: ReaderLanguages,
+): ItemProbabilities {
+  const readings = index.lexicons.flatMap((lexicon) => {
+    const { guesses, fit } = readDescription(text, lexicon, index.catalogue);
+    const standing = standingOf(lexicon.language, reader);
+    const counts =
+      guesses.length > 0 && fit >= (standing === 'other' ? LEAST_FIT.other : LEAST_FIT.preferred);
+    return counts ? [{ guesses, weight: LANGUAGE_WEIGHT[standing] * fit ** FIT_EXPONENT }] : [];
+  });
+
+  const totalWeight = sum(readings.map(({ weight }) => weight));
+  const probabilities = new Map<string, number>();
+  for (const { guesses, weight } of readings) {
+    for (const { item, probability } of guesses) {
+      const share = (MOST_CERTAIN * probability * weight) / totalWeight;
+      probabilities.set(item.itemKey, (probabilities.get(item.itemKey) ?? 0) + share);
+    }
+  }
+  return probabilities;
+}
+
+function standingOf(language: Language, reader: ReaderLanguages): keyof typeof LANGUAGE_WEIGHT {
+  if (language === reader.language) return 'interface';
+  return language === reader.regionLanguage ? 'region' : 'other';
+}
