@@ -1,0 +1,30 @@
+require('react-native-reanimated').setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// With nothing to measure, a list would render every row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(72),
+  };
+});
+
+// Hermes lacks these, so code that needs them must fail here too.
+for (const name of [
+  'PluralRules',
+  'RelativeTimeFormat',
+  'DisplayNames',
+  'ListFormat',
+  'Segmenter',
+  'Locale',
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
+Reflect.deleteProperty(Array.prototype, 'toSorted');
