@@ -7,6 +7,7 @@ import { requireDeviceId } from './middleware/deviceId.ts';
 import { refuseUnknownRoute, sendErrors } from './middleware/errors.ts';
 import { noStore } from './middleware/noStore.ts';
 import { logRequests } from './middleware/requestLog.ts';
+import { dropOffRoutes } from './routes/dropOffRoutes.ts';
 import { feedbackRoutes } from './routes/feedbackRoutes.ts';
 import { healthRoutes } from './routes/healthRoutes.ts';
 import { identifyRoutes } from './routes/identifyRoutes.ts';
@@ -28,6 +29,7 @@ export function createApp(parts: AppParts): Express {
   app.use(regionRoutes(context));
   app.use(ruleSetRoutes(context));
   app.use(identifyRoutes(context));
+  app.use(dropOffRoutes(context));
   app.use(feedbackRoutes(context));
 
   app.use(refuseUnknownRoute, sendErrors(parts.log));

@@ -12,6 +12,7 @@ export * from './choose.ts';
 export * from './description.ts';
 export * from './haversine.ts';
 export * from './limits.ts';
+export * from './materials.ts';
 export * from './postcode.ts';
 export * from './ruleLookup.ts';
 export { createCatalogue } from './search/catalogue.ts';

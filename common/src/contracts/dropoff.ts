@@ -3,7 +3,10 @@ import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '../limits.ts';
 import { categoryIdSchema } from './category.ts';
 import { queryLatSchema, queryLngSchema, queryNumberSchema } from './query.ts';
 
-/** What a drop-off point can be known to take. Finer than a category: a battery box takes no paint. */
+/**
+ * What a drop-off point can be known to take. Finer than a category: a battery box takes no paint.
+ * `hazardous_waste` and `electricals` are for sources that say no more than that.
+ */
 export const MATERIAL_IDS = [
   'glass',
   'paper',
@@ -17,6 +20,7 @@ export const MATERIAL_IDS = [
   'food',
   'garden',
   'general',
+  'hazardous_waste',
   'batteries',
   'car_batteries',
   'bulbs',
@@ -25,6 +29,7 @@ export const MATERIAL_IDS = [
   'chemicals',
   'engine_oil',
   'cooking_oil',
+  'electricals',
   'small_appliances',
   'large_appliances',
   'scrap_metal',
@@ -57,3 +62,4 @@ export const dropOffQuerySchema = z.object({
     .default(DEFAULT_RADIUS_KM),
   category: categoryIdSchema.optional(),
 });
+export type DropOffQuery = z.infer<typeof dropOffQuerySchema>;
