@@ -55,6 +55,17 @@ LT:
     aerosol: hazardous
     filament_bulb: lamps
     tyre: recycling_centre
+  items:
+    wallpaper: recycling_centre
+    empty_paint_tub: hazardous
+    glass_juice_bottle: { stream: deposit_glass, except: { no_deposit_mark: glass } }
+    candle_glass: { stream: glass, except: { not_empty: residual } }
+    dripping: cooking_oil
+    bicycle_tyre: recycling_centre
+    sawdust: green_waste # https://www.vaatc.lt/zaliosios-atliekos/
+    dead_animal: ask_first # unsourced
+    # Pharmacies refuse food supplements: https://new.etaplius.lt/naujiena/kaip-tinkamai-tvarkyti-pasibaigusio-galiojimo-vaistus
+    vitamins: residual
 
 lt-vilnius: # Vilnius region
   parent: LT
@@ -62,6 +73,8 @@ lt-vilnius: # Vilnius region
   bins:
     # https://zw.lt/litwa/nowe-przepisy-sortowania-odpadow-spozywczych-czy-sie-sprawdzaja/
     food: { category: food, name: Oranžinis maisto atliekų maišelis, colour: orange, note: lt_orange_bag, unless: { when: no_food_collection, bin: general } }
+  items:
+    vitamins: food # https://atliekuetiketas.lt/en/
 
 lt-vilnius-districts:
   parent: lt-vilnius
@@ -261,7 +274,7 @@ lt-plant-food: # The food bin is only for food that comes from plants
   bins:
     food: { category: food, name: Augalinės kilmės maisto atliekos, note: some_homes, unless: { when: no_food_collection, bin: general }, source: https://rokiskis.lt/naujienos/pradedamas-augalines-kilmes-maisto-atlieku-surinkimo-konteineriu-dalinimas-rokiskio-rajone/ }
   kinds:
-    cooked_food: residual
+    cooked_food: { stream: residual, except: { lt_plants_only: food } }
     meat_fish: residual
     hard_food_remains: residual
     eggshell: residual
@@ -307,6 +320,8 @@ lt-alytus: # Alytus region
     # https://aratc.lt/naujienos/seiriju-gyventojams-individualus-komplektai-maisto-atliekoms
     pizza_box: { stream: cardboard, except: { greasy: food } }
     greasy_cardboard: food
+  items:
+    tissue: food # https://www.aratc.lt/atlieku-rusiavimas/
 
 lt-alytus-districts:
   parent: lt-alytus
@@ -419,6 +434,11 @@ lt-telsiai: # Telšiai region
     aerosol: { stream: hazardous, except: { fully_empty: metal } }
     small_metal_object: metal
     cookware: metal
+  items:
+    # The sorting guide: meat, fish and eggs are refused only when raw
+    sausage: food
+    chicken_bones: food
+    egg: { stream: residual, except: { lt_cooked: food } }
 
 LT-61: # Mažeikių rajono savivaldybė
   parent: lt-telsiai

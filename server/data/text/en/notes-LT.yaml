@@ -1,6 +1,7 @@
 condition:
   lt_cooked: Cooked, not raw?
   lt_nemezis: Is your waste collected by Nemėžio komunalininkas?
+  lt_plants_only: No meat, fish, egg or dairy in it?
 
 note:
   lt_colour_code: This is the usual colour. Some containers are black or sunk into the ground, so go by the name on the label.
