@@ -71,6 +71,35 @@ DK:
     fluorescent_lamp: hazardous
     filament_bulb: hazardous
     tyre: recycling_centre
+  items:
+    wallpaper: recycling_centre
+    paper_bag: paper
+    packing_paper: paper # unsourced
+    flour_bag: residual
+    pill_bottle: { stream: plastic, except: { medicine_left: medicines } }
+    empty_paint_tub: hazardous
+    empty_glue_container: hazardous # unsourced
+    vacuum_pack: plastic
+    polystyrene_block: { stream: recycling_centre, except: { small_amount: residual } }
+    aluminium_capsule: { stream: residual, except: { emptied: metal } }
+    vinyl_record: recycling_centre
+    scissors: metal
+    glass_medicine_bottle: { stream: glass, except: { medicine_left: medicines } }
+    crystal_glass: recycling_centre
+    house_plant: garden
+    skin_cream: residual
+    shampoo: residual # unsourced
+    soap: residual # unsourced
+    toothpaste: residual
+    tea_light: { stream: residual, except: { emptied: metal } }
+    bicycle_tyre: recycling_centre
+    wellington_boots: { stream: recycling_centre, except: { still_usable: textiles } }
+    ring_binder: recycling_centre
+    ball: recycling_centre
+    helmet: recycling_centre
+    sleeping_bag: { stream: recycling_centre, except: { still_usable: textiles } }
+    pet_bed: recycling_centre # unsourced
+    desktop_computer: electrical
 
 # Glass is brought to a street container (glaskube), not collected.
 dk-glass-bank:
@@ -106,6 +135,11 @@ DK-0101: # København
     cooking_oil: food
     invasive_plant: residual
     nappy: { stream: residual, except: { dk_nappy_bin: nappies } }
+  items:
+    greasy_pizza_box: { stream: cardboard, except: { not_empty: residual } }
+    toothbrush: residual
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
+    bicycle_tyre: residual
 
 DK-0147: # Frederiksberg
   parent: DK
@@ -127,6 +161,8 @@ DK-0147: # Frederiksberg
   kinds:
     pizza_box: cardboard
     shoes: { stream: textiles, except: { worn_out: recycling_centre } }
+  items:
+    greasy_pizza_box: { stream: cardboard, except: { not_empty: residual } }
 
 DK-0151: # Ballerup
   parent: DK
@@ -144,11 +180,15 @@ DK-0151: # Ballerup
     garden: { category: garden, name: Haveaffald, note: some_homes, unless: { when: no_such_bin, bin: green_waste }, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     hazardous: { category: hazardous, name: Farligt affald, colour: "#E10F1E", note: dk_hazard_box, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     bulky: { category: dropoff_other, name: Storskrald, note: bulky_pickup, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
+  items:
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
 
 DK-0153: # Brøndby
   parent: DK
   authority: { name: Brøndby Kommune, url: https://www.brondby.dk/borger/affald-og-genbrug }
   without: [batteries]
+  items:
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
 
 DK-0155: # Dragør
   parent: DK
@@ -197,6 +237,9 @@ DK-0159: # Gladsaxe
     bulky: { category: dropoff_other, name: Storskrald, note: bulky_pickup, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
     cooking_oil: food
+  items:
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
+    house_plant: residual
 
 DK-0161: # Glostrup
   parent: DK
@@ -213,8 +256,6 @@ DK-0161: # Glostrup
     garden: { category: garden, name: Haveaffald, note: some_homes, unless: { when: no_such_bin, bin: green_waste }, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     small_electrical: { category: electrical, name: Småt elektronik, colour: "#F0910A", note: dk_small_electrical, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     bulky: { category: dropoff_other, name: Storskrald, note: bulky_pickup, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
-  kinds:
-    cookware: scrap_metal
 
 DK-0163: # Herlev
   parent: DK
@@ -232,10 +273,14 @@ DK-0163: # Herlev
     bulky: { category: dropoff_other, name: Storskrald, note: bulky_pickup, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
     ceramics: hazardous
+  items:
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
 
 DK-0165: # Albertslund
   parent: DK
   authority: { name: Albertslund Forsyning, url: https://albertslund.dk/by-og-bolig/affald }
+  items:
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
 
 DK-0167: # Hvidovre
   parent: DK
@@ -243,6 +288,10 @@ DK-0167: # Hvidovre
   kinds:
     pizza_box: cardboard
     filled_bedding: { stream: residual, except: { too_big: recycling_centre } }
+  items:
+    greasy_pizza_box: { stream: cardboard, except: { not_empty: residual } }
+    toothbrush: residual
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
 
 DK-0169: # Høje-Taastrup
   parent: DK
@@ -300,6 +349,8 @@ DK-0183: # Ishøj
   kinds:
     blade: metal
     cooking_oil: residual
+  items:
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
 
 DK-0185: # Tårnby
   parent: DK
@@ -307,6 +358,9 @@ DK-0185: # Tårnby
   without: [batteries]
   kinds:
     pizza_box: cardboard
+  items:
+    greasy_pizza_box: { stream: cardboard, except: { not_empty: residual } }
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
 
 DK-0187: # Vallensbæk
   parent: DK
@@ -340,6 +394,8 @@ DK-0190: # Furesø
     glass: { category: glass, name: Glas, colour: "#21B685", note: dk_glass_and_metal, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
     cooking_oil: residual
+  items:
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
 
 DK-0201: # Allerød
   parent: DK
@@ -670,6 +726,8 @@ DK-0370: # Næstved
     bulky: { category: dropoff_other, name: Storskrald, note: bulky_pickup, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
     shoes: { stream: textiles, except: { worn_out: worn_textiles } }
+  items:
+    broken_glass: recycling_centre
 
 DK-0376: # Guldborgsund
   parent: DK
@@ -757,6 +815,9 @@ DK-0430: # Faaborg-Midtfyn
     hazardous: { category: hazardous, name: Farligt affald, colour: "#E10F1E", note: dk_hazard_box, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
     paper_cup: drink_cartons
+  items:
+    toothpaste_tube: residual
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
 
 DK-0440: # Kerteminde
   parent: DK
@@ -767,8 +828,9 @@ DK-0440: # Kerteminde
     garden: { category: garden, name: Haveaffald, note: some_homes, unless: { when: no_such_bin, bin: green_waste }, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
     pizza_box: { stream: residual, except: { clean_and_dry: cardboard } }
-    laminated_wrapper: plastic
     cooking_oil: { stream: hazardous, except: { small_amount: food } }
+  items:
+    crisp_packet: plastic
 
 DK-0450: # Nyborg
   parent: DK
@@ -801,6 +863,9 @@ DK-0461: # Odense
   kinds:
     cooking_oil: { stream: hazardous, except: { small_amount: food } }
     shoes: { stream: textiles, except: { worn_out: recycling_centre } }
+  items:
+    screw: scrap_metal
+    house_plant: residual
 
 DK-0479: # Svendborg
   parent: DK
@@ -850,8 +915,8 @@ DK-0492: # Ærø
     paper: { category: paper, name: Papir, colour: "#0082BE", note: dk_paper_and_cardboard, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     cardboard: { category: paper, name: Pap, colour: "#BEA064", note: dk_paper_and_cardboard, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     glass: { category: glass, name: Glas, colour: "#21B685", note: dk_shared_bin, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
-  kinds:
-    laminated_wrapper: plastic
+  items:
+    crisp_packet: plastic
 
 DK-0510: # Haderslev
   parent: DK
@@ -882,6 +947,8 @@ DK-0530: # Billund
     glass: { category: glass, name: Glas, colour: "#21B685", note: dk_glass_and_metal, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
     cosmetics: residual
+  items:
+    house_plant: residual
 
 DK-0540: # Sønderborg
   parent: DK
@@ -894,12 +961,19 @@ DK-0540: # Sønderborg
     paper: { category: paper, name: Papir, colour: "#0082BE", note: dk_paper_and_cardboard, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     cardboard: { category: paper, name: Pap, colour: "#BEA064", note: dk_paper_and_cardboard, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     glass: { category: glass, name: Glas, colour: "#21B685", note: dk_shared_bin, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
+  items:
+    polystyrene_block: plastic
+    screw: scrap_metal
 
 DK-0550: # Tønder
   parent: DK
   authority: { name: Tønder Forsyning, url: https://www.toender.dk/service-og-selvbetjening/bolig-byggeri-og-affald/affald-og-miljo/affald-og-genbrug/ }
   kinds:
     cooking_oil: residual
+  items:
+    toothbrush: residual
+    toothpaste_tube: residual
+    house_plant: residual
 
 DK-0561: # Esbjerg
   parent: DK
@@ -911,6 +985,9 @@ DK-0561: # Esbjerg
     cardboard: { category: paper, name: Pap, colour: "#BEA064", note: dk_paper_and_cardboard, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     garden: { category: garden, name: Haveaffald, note: some_homes, unless: { when: no_such_bin, bin: green_waste }, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     hazardous: { category: hazardous, name: Farligt affald, colour: "#E10F1E", note: dk_hazard_box, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
+  items:
+    kitchen_knife: residual
+    broken_glass: residual
 
 DK-0563: # Fanø
   parent: dk-glass-bank
@@ -933,6 +1010,8 @@ DK-0573: # Varde
     cardboard: { category: paper, name: Pap, colour: "#BEA064", note: dk_paper_and_cardboard, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
     cosmetics: residual
+  items:
+    house_plant: residual
 
 DK-0575: # Vejen
   parent: DK
@@ -943,6 +1022,8 @@ DK-0575: # Vejen
     food: { category: food, name: Madaffald, colour: "#00A04B", note: dk_food_and_residual, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
     pizza_box: { stream: residual, except: { clean_and_dry: cardboard } }
+  items:
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
 
 DK-0580: # Aabenraa
   parent: DK
@@ -1019,6 +1100,9 @@ DK-0657: # Herning
     pizza_box: { stream: residual, except: { clean_and_dry: cardboard } }
     cooking_oil: { stream: residual, except: { small_amount: food } }
     cosmetics: residual
+  items:
+    polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
+    house_plant: residual
 
 DK-0661: # Holstebro
   parent: DK
@@ -1098,6 +1182,8 @@ DK-0710: # Favrskov
   kinds:
     pizza_box: { stream: residual, except: { clean_and_dry: cardboard } }
     filled_bedding: recycling_centre
+  items:
+    toothpaste_tube: residual
 
 DK-0727: # Odder
   parent: DK
@@ -1113,6 +1199,8 @@ DK-0727: # Odder
     cardboard: { category: paper, name: Pap, colour: "#BEA064", note: dk_paper_and_cardboard, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/renosyd_dk }
     glass: { category: glass, name: Glas, colour: "#21B685", note: dk_glass_and_metal, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/renosyd_dk }
     worn_textiles: { category: textiles, name: Tekstilaffald, colour: "#A01E41", dropoff: false, note: dk_textile_bag, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/renosyd_dk }
+  items:
+    cream_tube: residual
 
 DK-0730: # Randers
   parent: DK
@@ -1143,6 +1231,9 @@ DK-0740: # Silkeborg
     worn_textiles: { category: textiles, name: Tekstilaffald, colour: "#A01E41", dropoff: false, note: dk_textile_bag, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
   kinds:
     cooking_oil: hazardous
+  items:
+    toothpaste_tube: residual
+    house_plant: residual
 
 DK-0741: # Samsø
   parent: dk-glass-bank
@@ -1151,7 +1242,6 @@ DK-0741: # Samsø
     cardboard: { category: paper, name: Pap, dropoff: true, note: dk_public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
   kinds:
     pizza_box: { stream: residual, except: { clean_and_dry: cardboard } }
-    drinking_glass: recycling_centre
 
 DK-0746: # Skanderborg
   parent: DK
@@ -1167,6 +1257,8 @@ DK-0746: # Skanderborg
     cardboard: { category: paper, name: Pap, colour: "#BEA064", note: dk_paper_and_cardboard, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/renosyd_dk }
     glass: { category: glass, name: Glas, colour: "#21B685", note: dk_glass_and_metal, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/renosyd_dk }
     worn_textiles: { category: textiles, name: Tekstilaffald, colour: "#A01E41", dropoff: false, note: dk_textile_bag, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/renosyd_dk }
+  items:
+    cream_tube: residual
 
 DK-0751: # Aarhus
   parent: DK
@@ -1188,6 +1280,10 @@ DK-0751: # Aarhus
     cooking_oil: hazardous
     invasive_plant: { stream: residual, except: { large_amount: recycling_centre } }
     filled_bedding: recycling_centre
+  items:
+    toothpaste_tube: residual
+    cream_tube: residual
+    metal_tube: residual
 
 DK-0756: # Ikast-Brande
   parent: DK
@@ -1197,6 +1293,8 @@ DK-0756: # Ikast-Brande
     food: { category: food, name: Madaffald, colour: "#00A04B", note: dk_food_and_residual, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
     cosmetics: residual
+  items:
+    house_plant: residual
 
 DK-0760: # Ringkøbing-Skjern
   parent: DK
@@ -1206,12 +1304,16 @@ DK-0760: # Ringkøbing-Skjern
     food: { category: food, name: Madaffald, colour: "#00A04B", note: dk_food_and_residual, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
     cosmetics: residual
+  items:
+    house_plant: residual
 
 DK-0766: # Hedensted
   parent: DK
   authority: { name: Hedensted Kommune, url: https://www.hedensted.dk/service-og-selvbetjening/affald-bolig-og-miljoe/affald-og-genbrug }
   kinds:
     cosmetics: residual
+  items:
+    house_plant: residual
 
 DK-0773: # Morsø
   parent: DK
@@ -1230,6 +1332,8 @@ DK-0773: # Morsø
     ceramics: residual
     shoes: { stream: textiles, except: { worn_out: worn_textiles } }
     filled_bedding: recycling_centre
+  items:
+    house_plant: residual
 
 DK-0779: # Skive
   parent: DK
@@ -1250,6 +1354,8 @@ DK-0787: # Thisted
     paper: { category: paper, name: Papir, colour: "#0082BE", note: dk_paper_and_cardboard, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     cardboard: { category: paper, name: Pap, colour: "#BEA064", note: dk_paper_and_cardboard, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     glass: { category: glass, name: Glas, colour: "#21B685", note: dk_glass_and_metal, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
+  items:
+    toothbrush: residual
 
 DK-0791: # Viborg
   parent: DK
@@ -1279,6 +1385,8 @@ DK-0810: # Brønderslev
     cardboard: { category: paper, name: Pap, colour: "#BEA064", note: dk_paper_and_cardboard, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
     cooking_oil: residual
+  items:
+    screw: scrap_metal
 
 DK-0813: # Frederikshavn
   parent: dk-glass-bank
@@ -1293,6 +1401,9 @@ DK-0813: # Frederikshavn
     cardboard: { category: paper, name: Pap, colour: "#BEA064", note: dk_paper_and_cardboard, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/forsyningen_dk.py }
   kinds:
     drinking_glass: recycling_centre
+  items:
+    screw: scrap_metal
+    kitchen_knife: residual
 
 DK-0820: # Vesthimmerland
   parent: DK
@@ -1306,6 +1417,8 @@ DK-0820: # Vesthimmerland
 DK-0825: # Læsø
   parent: dk-glass-bank
   authority: { name: Læsø Forsyning, url: https://www.laesoe.dk/borger/natur-og-miljoe/affald }
+  items:
+    toothpaste_tube: residual
 
 DK-0840: # Rebild
   parent: DK
@@ -1318,6 +1431,8 @@ DK-0840: # Rebild
   kinds:
     gift_wrap: { stream: paper, except: { foil_or_glitter: residual } }
     cooking_oil: residual
+  items:
+    screw: scrap_metal
 
 DK-0846: # Mariagerfjord
   parent: DK
@@ -1337,6 +1452,8 @@ DK-0849: # Jammerbugt
   kinds:
     gift_wrap: { stream: paper, except: { foil_or_glitter: residual } }
     cooking_oil: residual
+  items:
+    screw: scrap_metal
 
 DK-0851: # Aalborg
   parent: dk-glass-bank
@@ -1353,6 +1470,8 @@ DK-0851: # Aalborg
   kinds:
     gift_wrap: { stream: paper, except: { foil_or_glitter: residual } }
     cooking_oil: hazardous
+  items:
+    screw: scrap_metal
 
 DK-0860: # Hjørring
   parent: DK
@@ -1370,3 +1489,5 @@ DK-0860: # Hjørring
     gift_wrap: { stream: paper, except: { foil_or_glitter: residual } }
     kitchen_paper: { stream: residual, except: { greasy: food } }
     cooking_oil: residual
+  items:
+    screw: scrap_metal
