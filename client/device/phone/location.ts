@@ -1,0 +1,36 @@
+import * as Location from 'expo-location';
+import type { Locator } from '../types.ts';
+
+const FIX_TIMEOUT_MS = 10_000;
+
+/** An older or rougher position could lie in the neighbouring region. */
+const RECENT_FIX = { maxAge: 2 * 60_000, requiredAccuracy: 200 };
+
+export const location: Locator = {
+  async findPosition() {
+    // Checked first, because iOS reports location that is switched off as denied.
+    if (!(await Location.hasServicesEnabledAsync())) return { status: 'switched_off' };
+
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    if (!granted) return { status: 'denied' };
+
+    // A phone without Google Play services fails here, which to the user is one more lack of a fix.
+    const fix = await findFix().catch(() => null);
+    if (!fix) return { status: 'no_fix' };
+    return { status: 'found', position: { lat: fix.coords.latitude, lng: fix.coords.longitude } };
+  },
+};
+
+async function findFix(): Promise<Location.LocationObject | null> {
+  return (await Location.getLastKnownPositionAsync(RECENT_FIX)) ?? waitForNewFix();
+}
+
+/** The library has no timeout, and indoors it may never answer. */
+function waitForNewFix(): Promise<Location.LocationObject | null> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
