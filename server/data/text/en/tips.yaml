@@ -11,6 +11,7 @@ tip:
   squash_it: Squash it to save space.
   do_not_crush: Do not crush it, or the machine may not recognise it.
   keep_label: Leave the label on so that the barcode can be read.
+  push_out_dents: Push out the dents as best you can so that the barcode can be read.
   labels_can_stay: There is no need to soak off the label.
   do_not_nest: Do not push packs inside each other, as sorting machines cannot pull them apart.
   peel_off_lid: Pull any foil or film lid right off.
@@ -44,6 +45,8 @@ tip:
   remove_plastic_wrap: Take off any plastic wrapping and free samples.
   staples_can_stay: Staples can stay in.
   hide_details: Tear off or black out your personal details.
+  shred_first: Shred it or tear it up small so that nobody can read it.
+  collect_stamps: Some charities collect used stamps to raise money.
   bag_shreds: Put the shreds in a paper bag or envelope so that they do not blow about.
   flatten_it: Flatten it to save space.
   remove_packing: Take out any foam, film and other packing.
@@ -59,18 +62,19 @@ tip:
   lid_off_cup: Take off the lid and sort it on its own.
   fold_small: Fold or roll it up so that it takes less room.
   use_sheet_again: A sheet that is not scorched can be used again.
-  no_cleaner_on_it: This holds only if it has no cleaning product or other chemical on it.
+  no_cleaner_on_it: Leave out any that has soaked up cleaner or other chemicals.
 
   # Glass and ceramics
   do_not_smash: There is no need to break it.
-  remove_cork: Pull out the cork or stopper.
+  remove_cork: Pull out any cork or stopper.
+  check_real_cork: Check that it is real cork, as plastic stoppers count as plastic packaging.
   wrap_shards: If it is broken, wrap the pieces in newspaper so that nobody is cut.
   box_shards: Pick up broken pieces with gloves and carry them in a sturdy box.
   tape_pane: Tape across any cracks and wear gloves to carry it.
   remove_frame: Take off the frame if it comes away easily.
 
   # Food
-  remove_packaging: Take it out of its packaging first.
+  remove_packaging: Take off any packaging first.
   remove_stickers: Take off any stickers, bands and nets.
   drain_liquid: Drain off as much liquid as you can.
   let_cool: Let it cool down first.
@@ -99,6 +103,8 @@ tip:
   cut_to_length: Cut it into lengths that one person can carry.
   strip_tree: Take off all decorations, lights and the stand.
   never_compost: Never compost it or dump it outdoors, as it can spread from scraps.
+  not_home_heap: Keep it off your own compost heap, which is too cool to kill the disease.
+  offer_firewood: Offer it to someone with a stove or a fireplace.
   bag_plant: Seal every part in a strong bag, with the roots and seeds.
   cover_skin: Cover your skin and eyes, as the sap can burn or poison.
   reuse_soil: Spread clean leftovers in the garden or offer them to a neighbour.
@@ -127,6 +133,8 @@ tip:
   pass_it_on: If it can still be used, sell it or give it away.
   check_for_battery: Check for a battery, light or sound. Anything with one counts as electrical.
   reuse_brush: An old one is handy for cleaning taps, tiles and bike chains.
+  choking_risk: Do not pass it on, as worn rubber can break off and choke a baby.
+  ball_up_tape: Roll it into a ball so that it does not stick to other things.
   let_air_out: Let all the air out first.
   coil_it: Coil it up and tie it so that it cannot tangle in machinery.
   destroy_data: If it holds anything private, scratch or cut it first.
@@ -134,11 +142,14 @@ tip:
   remove_other_parts: Take off parts made of other materials if that is easy.
   collect_small_metal: Collect small pieces in a tin until you have a handful.
   wipe_off_grease: Wipe off food and grease.
+  wipe_off_oil: Wipe off any oil.
   remove_key_tag: Take off any tag that shows your address.
   cut_card: Cut through the chip, the number and the magnetic strip.
+  ask_issuer: Ask the office that issued it whether you must hand it back.
   ask_optician: Many opticians collect old pairs for reuse.
   hose_down: Empty it and brush off any dirt.
   remove_fuel: Take out any fuel, oil or gas bottle and hand that in separately.
+  remove_gas_cartridge: Take out any gas cartridge and hand that in separately.
   repair_bike: Bicycle workshops and charities often take old ones for repair or parts.
   return_if_lent: If a clinic lent it to you, ask whether they want it back.
   cut_straps: If it has been in a crash, cut the straps so that nobody uses it again.
@@ -196,11 +207,13 @@ tip:
   # Medicines and hazardous things
   keep_in_blister: Leave it in its blister, bottle or tube, and sort the outer box on its own.
   remove_name_label: Take off any label with your name on it.
+  remove_medicines: Take out any medicines and sort them on their own.
+  remove_needle: Put any loose needles in a sharps box first.
   use_sharps_box: Put it straight into a sharps box or another container that it cannot pierce.
   ask_pharmacy: Ask your pharmacy or clinic how they want it packed.
-  fold_patch: Fold it in half with the sticky sides together.
+  fold_sticky_side: Fold it in half with the sticky sides together.
   check_no_mercury: Check the liquid. Red or blue is spirit, but silver may be mercury, which is hazardous.
-  keep_oil_cap: Screw the cap back on, and do not rinse it out.
+  cap_back_on: Screw the cap back on, and do not rinse it out.
   keep_cap_on: Keep the cap on so that it cannot spray by accident.
   away_from_heat: Keep it away from heat, sparks and direct sun.
   original_container: Leave it in its own container, tightly closed.
@@ -209,12 +222,15 @@ tip:
   offer_paint: Neighbours and community projects are often glad of usable leftovers.
   wear_gloves: Wear gloves when you handle it.
   leakproof: Carry it in a closed container that cannot leak.
+  have_tank_cleaned: Have a specialist firm empty and clean it.
   rags_self_ignite: Keep it in a closed jar or tin, as oily cloth can catch fire by itself.
   seal_in_jar: Pack it in an airtight container, padded so that it cannot break.
   close_valve: Close any valve, and never try to empty or pierce it.
   return_cylinder: Dealers take back refillable bottles of their own brand.
   do_not_light: Never try to light it or take it apart.
   call_police: Do not move anything that you have found. Call the police and ask what to do.
+  ask_police: Call the police and ask how to hand it in.
+  must_be_fired: Check that it has been fired, as live rounds must go to the police.
   do_not_disturb: Do not break, saw, drill or sweep it, as the dust is dangerous to breathe.
   ask_before_moving: Ask your waste authority how to pack it before you move it.
   never_burn: Never burn it, as the smoke and ash are toxic.
@@ -234,3 +250,5 @@ tip:
   ask_about_rim: Ask whether it has to come off the rim first.
   scrap_certificate: Use an authorised vehicle dismantler, and ask for a certificate of destruction.
   call_ahead: Call ahead, as not every site can take it.
+  ask_about_amount: For more than a bagful, ask your waste authority what to do.
+  seal_infested: Seal it in plastic before you move it, and tell the staff about the bugs.
