@@ -40,6 +40,8 @@ export default defineConfig(
     ignores: TESTS,
     rules: {
       eqeqeq: 'error',
+      // Metro takes pictures by require().
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.png$'] }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
