@@ -1,0 +1,23 @@
+import { COUNTRY_SHAPES_FILE, REGION_SHAPES_FILE } from '../../server/geography/files.ts';
+import { writeAddressTable } from './addressTable.ts';
+import { drawBritishCouncils, trimToLand } from './britishCouncils.ts';
+import { drawCountries } from './countries.ts';
+import { writeExtents } from './extents.ts';
+import { rankNorthernIrishCouncils } from './northernIreland.ts';
+import { drawRegionsFromPieces } from './pieces.ts';
+import { readPostcodeDirectory } from './postcodeDirectory.ts';
+import { writePostcodeTable } from './postcodeTable.ts';
+import { writeShapes } from './shapeFile.ts';
+
+const postcodes = readPostcodeDirectory();
+const countries = drawCountries();
+const britishCouncils = drawBritishCouncils(postcodes, countries);
+const otherRegions = drawRegionsFromPieces();
+
+writeShapes(COUNTRY_SHAPES_FILE, countries);
+writeShapes(REGION_SHAPES_FILE, [...britishCouncils, ...otherRegions]);
+writeExtents([...trimToLand(britishCouncils), ...otherRegions]);
+writeAddressTable();
+
+// These place towns with the server's own lookup, so they need the shapes written above.
+writePostcodeTable(postcodes, await rankNorthernIrishCouncils());
