@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PictureName } from '../../constants/icons.ts';
+import { Picture } from './Icons.tsx';
+import { Text } from './Text.tsx';
+
+type Props = {
+  picture: PictureName;
+  title?: string;
+  text: string;
+  /** The button that fixes it. */
+  children?: ReactNode;
+};
+
+export function EmptyState({ picture, title, text, children }: Props): ReactNode {
+  return (
+    <View style={styles.frame}>
+      <View style={styles.message}>
+        <Picture name={picture} size={56} colour="inkSoft" />
+        {title ? (
+          <Text role="heading" variant="section" style={styles.centred}>
+            {title}
+          </Text>
+        ) : null}
+        <Text colour="inkSoft" style={styles.centred}>
+          {text}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingVertical: 12 },
+  message: { alignItems: 'center', gap: 8, paddingHorizontal: 12, paddingBottom: 12 },
+  centred: { alignSelf: 'stretch', textAlign: 'center' },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, MAX_PAGE_WIDTH } from '../../constants/theme.ts';
+import { themedStyles } from '../../hooks/useTheme.ts';
+
+/** Keeps a screen clear of the status bar and the keyboard. Its content scrolls under the home bar. */
+export function Page({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
+      <View style={styles.column}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Content that stays put above a list. */
+export function Pinned({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().pinned}>{children}</View>;
+}
+
+/** Keeps the main button in view under content that scrolls. */
+export function Footer({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return <View style={[useStyles().footer, { paddingBottom: bottom + 12 }]}>{children}</View>;
+}
+
+export function ScrollBody({
+  ref,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  const { contentContainerStyle, ...props } = useScrollProps();
+  return (
+    <ScrollView ref={ref} contentContainerStyle={[contentContainerStyle, styles.body]} {...props}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The gutters and keyboard behaviour of whatever scrolls in a page. */
+export function useScrollProps(): Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'keyboardShouldPersistTaps'
+> {
+  const { bottom } = useSafeAreaInsets();
+  return {
+    contentContainerStyle: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: bottom + 24 },
+    keyboardShouldPersistTaps: 'handled',
+  };
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  page: { flex: 1, backgroundColor: colours.canvas },
+  column: { flex: 1, width: '100%', maxWidth: MAX_PAGE_WIDTH, alignSelf: 'center' },
+  pinned: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8 },
+  footer: {
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderColor: colours.hairline,
+  },
+  body: { flexGrow: 1, gap: 24 },
+}));

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import type { ColourName } from '../../constants/theme.ts';
+import { useTheme } from '../../hooks/useTheme.ts';
+
+type Props = { size?: 'small' | 'large'; colour?: ColourName };
+
+export function Spinner({ size = 'small', colour = 'action' }: Props): ReactNode {
+  const { t } = useTranslation();
+  const color = useTheme().colours[colour];
+  return <ActivityIndicator aria-label={t('common.loading')} size={size} color={color} />;
+}

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeProps } from 'react-native';
+import { TYPE, type ColourName, type TypeVariant } from '../../constants/theme.ts';
+import { useTheme } from '../../hooks/useTheme.ts';
+
+export type TextProps = NativeProps & { variant?: TypeVariant; colour?: ColourName };
+
+export function Text({ variant = 'body', colour = 'ink', style, ...props }: TextProps): ReactNode {
+  const color = useTheme().colours[colour];
+  return <NativeText style={[TYPE[variant], { color }, style]} {...props} />;
+}

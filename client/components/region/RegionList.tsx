@@ -1,0 +1,103 @@
+import type { CountryCode, Region } from '@binocle/common';
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RADIUS } from '../../constants/theme.ts';
+import { useListTop } from '../../hooks/useListTop.ts';
+import { useRegionsOf } from '../../hooks/useRegionLists.ts';
+import { useSetting } from '../../hooks/useSettings.ts';
+import { themedStyles } from '../../hooks/useTheme.ts';
+import { createRegionSearch, type RegionMatch } from '../../utils/regionSearch.ts';
+import { Button } from '../base/Button.tsx';
+import { EmptyState } from '../base/EmptyState.tsx';
+import { SearchField } from '../base/Field.tsx';
+import { Pinned, useScrollProps } from '../base/Page.tsx';
+import { Pending } from '../base/Pending.tsx';
+import { ChoiceRow } from '../base/Row.tsx';
+
+type Props = {
+  countryCode: CountryCode;
+  chosenId: string | null;
+  onChoose: (region: Region) => void;
+  /** Scrolls with the list, and makes way for the results of a search. */
+  intro?: ReactNode;
+};
+
+/** A country's regions under a pinned search field. It fills the rest of a page. */
+export function RegionList({ countryCode, ...props }: Props): ReactNode {
+  const { data, error, refetch } = useRegionsOf(countryCode);
+  return data ? (
+    <SearchableRegions regions={data} {...props} />
+  ) : (
+    <Pending error={error} onRetry={refetch} />
+  );
+}
+
+function SearchableRegions({
+  regions,
+  chosenId,
+  onChoose,
+  intro,
+}: Omit<Props, 'countryCode'> & { regions: Region[] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const scrollProps = useScrollProps();
+  const language = useSetting('language');
+
+  const [query, setQuery] = useState('');
+  const searched = useDeferredValue(query);
+  const search = useMemo(() => createRegionSearch(regions, language), [regions, language]);
+  const matches = useMemo(() => search(searched), [search, searched]);
+  const list = useListTop<RegionMatch>(searched);
+
+  return (
+    <>
+      <Pinned>
+        <SearchField label={t('region.search')} value={query} onChangeText={setQuery} />
+      </Pinned>
+      <FlashList
+        {...scrollProps}
+        ref={list}
+        data={matches}
+        keyExtractor={({ region }) => region.id}
+        renderItem={({ item: { region, alias }, index }) => (
+          <ChoiceRow
+            title={region.name}
+            caption={alias && t('region.foundAs', { alias })}
+            isChosen={region.id === chosenId}
+            onPress={() => onChoose(region)}
+            style={[
+              styles.row,
+              index === 0 && styles.first,
+              index === matches.length - 1 && styles.last,
+            ]}
+          />
+        )}
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={intro && !searched ? <View style={styles.intro}>{intro}</View> : null}
+        ListEmptyComponent={
+          <EmptyState
+            picture="search-outline"
+            text={t('region.noMatch', { query: searched.trim() })}
+          >
+            <Button variant="second" label={t('region.showAll')} onPress={() => setQuery('')} />
+          </EmptyState>
+        }
+      />
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  intro: { gap: 12, paddingBottom: 16 },
+  row: {
+    backgroundColor: colours.card,
+    borderColor: colours.hairline,
+    borderWidth: 1,
+    borderTopWidth: 0,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+}));

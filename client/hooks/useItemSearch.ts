@@ -1,0 +1,20 @@
+import { createItemSearch, type ItemSearch, type RuleSet } from '@binocle/common';
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+/** Indexing blocks the JavaScript thread, so the screen is given time to draw first. */
+const FIRST_PAINT_MS = 200;
+
+/** Undefined until the index is built, which happens once for a rule set. */
+export function useItemSearch(ruleSet: RuleSet | null): ItemSearch | undefined {
+  return useQuery({
+    queryKey: ['itemSearch', ruleSet?.id, ruleSet?.language, ruleSet?.version],
+    queryFn: ruleSet ? () => indexAfterFirstPaint(ruleSet) : skipToken,
+    staleTime: Infinity,
+    gcTime: 0,
+  }).data;
+}
+
+async function indexAfterFirstPaint(ruleSet: RuleSet): Promise<ItemSearch> {
+  await new Promise((resolve) => setTimeout(resolve, FIRST_PAINT_MS));
+  return createItemSearch(ruleSet);
+}

@@ -1,0 +1,48 @@
+import type { CountryCode, Region } from '@binocle/common';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { Question } from '../services/historyService.ts';
+import type { Identified } from '../services/identifyService.ts';
+import type { LocateProblem } from '../services/regionService.ts';
+import type { Scan } from '../storage/scanTable.ts';
+
+export type Routes = {
+  Onboarding: undefined;
+  Language: undefined;
+  Countries: { problem: LocateProblem } | undefined;
+  /** `problem` is set when the country was guessed from the network. */
+  Regions: { countryCode: CountryCode; problem?: LocateProblem };
+  NearBorder: { region: Region; nearby: Region[] };
+  Home: { startDescribing: boolean } | undefined;
+  Capture: undefined;
+  Identifying: { question: Question };
+  /** Without `fresh`, the answer comes from History and is read-only. */
+  Answer: { scanId: string; fresh?: Omit<Identified, 'scan'> };
+  Feedback: { scan: Scan };
+  History: undefined;
+  Settings: undefined;
+  Privacy: undefined;
+  Credits: undefined;
+};
+
+export type AppNavigation = StackNavigationProp<Routes>;
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+/** Closes every screen above Home and opens this one, so that Back leads Home. */
+export function openOverHome<Name extends keyof Routes>(
+  navigation: Pick<AppNavigation, 'getState' | 'reset'>,
+  name: Name,
+  params?: Routes[Name],
+): void {
+  const [home] = navigation.getState().routes;
+  navigation.reset({
+    index: 1,
+    routes: [
+      { name: 'Home', key: home?.key },
+      { name, params },
+    ],
+  });
+}
+
+export function describeOnHome(navigation: Pick<AppNavigation, 'popTo'>): void {
+  navigation.popTo('Home', { startDescribing: true });
+}

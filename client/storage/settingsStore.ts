@@ -1,0 +1,76 @@
+import {
+  countryCodeSchema,
+  languageSchema,
+  regionSchema,
+  type Language,
+  type Region,
+} from '@binocle/common';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Device } from '../device/types.ts';
+
+export const SETTINGS_KEY = 'settings';
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+
+// The region's fields are null until onboarding ends.
+const settingsSchema = z.object({
+  countryCode: countryCodeSchema.nullable(),
+  regionId: z.string().nullable(),
+  regionSource: z.enum(['gps', 'ip', 'postcode', 'manual']).nullable(),
+  region: regionSchema.nullable(),
+  /** Latest first, and kept whole so that going back to one needs no connection. */
+  earlierRegions: z.array(regionSchema),
+  language: languageSchema,
+  theme: z.enum(THEME_CHOICES),
+  deviceId: z.guid(),
+  rulesVersion: z.int(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type RegionSource = NonNullable<Settings['regionSource']>;
+export type SettingsStore = StoreApi<Settings>;
+
+export function createSettingsStore(device: Device): SettingsStore {
+  const store = createStore<Settings>()(
+    persist(() => firstSettings(device), {
+      name: SETTINGS_KEY,
+      storage: createJSONStorage(() => device.settingsStorage),
+      merge: (saved, first) =>
+        settingsSchema.catch(first).parse({ ...first, ...(saved as object) }),
+    }),
+  );
+  // The store saves only on a change, and a new device ID must outlast this launch.
+  store.setState({});
+  return store;
+}
+
+export function firstSettings(device: Device): Settings {
+  return {
+    countryCode: null,
+    regionId: null,
+    regionSource: null,
+    region: null,
+    earlierRegions: [],
+    language: device.preferredLanguages.find(isLanguage) ?? 'en',
+    theme: 'system',
+    deviceId: device.newUuid(),
+    rulesVersion: 0,
+  };
+}
+
+export function withRegion(settings: Settings, region: Region, source: RegionSource): Settings {
+  const used = settings.region ? [settings.region, ...settings.earlierRegions] : [];
+  return {
+    ...settings,
+    countryCode: region.countryCode,
+    regionId: region.id,
+    regionSource: source,
+    region,
+    earlierRegions: used.filter(({ id }) => id !== region.id),
+  };
+}
+
+function isLanguage(code: string): code is Language {
+  return languageSchema.safeParse(code).success;
+}
