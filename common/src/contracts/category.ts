@@ -13,7 +13,7 @@ export const CATEGORY_IDS = [
   'deposit',
   'dropoff_other',
 ] as const;
-export const categoryIdSchema = z.enum(CATEGORY_IDS);
+export const categoryIdSchema = z.enum(CATEGORY_IDS).meta({ id: 'CategoryId' });
 export type CategoryId = z.infer<typeof categoryIdSchema>;
 
 /** Categories that are brought somewhere, unless the region's bin says otherwise. */

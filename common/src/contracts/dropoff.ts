@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '../limits.ts';
 import { categoryIdSchema } from './category.ts';
-import { queryLatSchema, queryLngSchema, queryNumberSchema } from './query.ts';
+import { queryLatSchema, queryLngSchema, queryNumber } from './query.ts';
 
 /**
  * What a drop-off point can be known to take. Finer than a category: a battery box takes no paint.
@@ -57,9 +57,7 @@ export type DropOffPoint = z.infer<typeof dropOffPointSchema>;
 export const dropOffQuerySchema = z.object({
   lat: queryLatSchema,
   lng: queryLngSchema,
-  radius: queryNumberSchema
-    .pipe(z.number().positive().max(MAX_RADIUS_KM))
-    .default(DEFAULT_RADIUS_KM),
+  radius: queryNumber(z.number().positive().max(MAX_RADIUS_KM)).default(DEFAULT_RADIUS_KM),
   category: categoryIdSchema.optional(),
 });
 export type DropOffQuery = z.infer<typeof dropOffQuerySchema>;

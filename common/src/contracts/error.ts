@@ -22,7 +22,9 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 // `code` is any string, so that an installed app can still read a newer server's errors.
-export const errorReplySchema = z.object({
-  error: z.object({ code: z.string(), message: z.string() }),
-});
+export const errorReplySchema = z
+  .object({
+    error: z.object({ code: z.string(), message: z.string() }),
+  })
+  .meta({ id: 'ErrorReply' });
 export type ErrorReply = z.infer<typeof errorReplySchema>;

@@ -13,13 +13,15 @@ export type IdentifyContext = z.infer<typeof identifyContextSchema>;
 
 export const identifyTextSchema = identifyContextSchema.extend({ text: z.string().trim() });
 
-export const identificationSchema = z.object({
-  itemKey: z.string(),
-  name: z.string(),
-  confidence: z.number().min(0).max(1).describe('The chance that the bin is right'),
-  rulesVersion: z.int(),
-  alternatives: z.array(z.object({ itemKey: z.string(), name: z.string() })),
-});
+export const identificationSchema = z
+  .object({
+    itemKey: z.string(),
+    name: z.string(),
+    confidence: z.number().min(0).max(1).describe('The chance that the bin is right'),
+    rulesVersion: z.int(),
+    alternatives: z.array(z.object({ itemKey: z.string(), name: z.string() })),
+  })
+  .meta({ id: 'Identification' });
 export type Identification = z.infer<typeof identificationSchema>;
 
 /**

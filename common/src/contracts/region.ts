@@ -14,15 +14,17 @@ export const COUNTRY_CODES = [
   'LV',
   'SE',
 ] as const;
-export const countryCodeSchema = z.enum(COUNTRY_CODES);
+export const countryCodeSchema = z.enum(COUNTRY_CODES).meta({ id: 'CountryCode' });
 export type CountryCode = z.infer<typeof countryCodeSchema>;
 
-export const countrySchema = z.object({
-  code: countryCodeSchema,
-  name: z.string(),
-  regionLabel: z.string(),
-  regionCount: z.int(),
-});
+export const countrySchema = z
+  .object({
+    code: countryCodeSchema,
+    name: z.string(),
+    regionLabel: z.string(),
+    regionCount: z.int(),
+  })
+  .meta({ id: 'Country' });
 export type Country = z.infer<typeof countrySchema>;
 
 export const regionIdSchema = z.string().min(1).max(64);
@@ -30,19 +32,21 @@ export const regionIdSchema = z.string().min(1).max(64);
 export const authoritySchema = z.object({ name: z.string(), url: z.string() });
 export type Authority = z.infer<typeof authoritySchema>;
 
-export const regionSchema = z.object({
-  id: regionIdSchema,
-  countryCode: countryCodeSchema,
-  name: z.string(),
-  centroidLat: z.number(),
-  centroidLng: z.number(),
-  bbox: z
-    .tuple([z.number(), z.number(), z.number(), z.number()])
-    .describe('West, south, east, north'),
-  ruleSetId: z.string(),
-  aliases: z.array(z.string()),
-  authority: authoritySchema.nullable(),
-});
+export const regionSchema = z
+  .object({
+    id: regionIdSchema,
+    countryCode: countryCodeSchema,
+    name: z.string(),
+    centroidLat: z.number(),
+    centroidLng: z.number(),
+    bbox: z
+      .tuple([z.number(), z.number(), z.number(), z.number()])
+      .describe('West, south, east, north'),
+    ruleSetId: z.string(),
+    aliases: z.array(z.string()),
+    authority: authoritySchema.nullable(),
+  })
+  .meta({ id: 'Region' });
 export type Region = z.infer<typeof regionSchema>;
 
 export const regionsQuerySchema = z.object({
