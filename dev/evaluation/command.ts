@@ -7,6 +7,7 @@ type Evaluation = { evaluate: (target: string, options: string[]) => Promise<voi
 function loadEvaluation(target: string): Promise<Evaluation> {
   if (existsSync(path.join(target, 'labels.csv'))) return import('./photos/evaluate.ts');
   if (existsSync(path.join(target, 'points.csv'))) return import('./places/evaluate.ts');
+  if (existsSync(path.join(target, 'INDEX.csv'))) return import('./dropoff/evaluate.ts');
   return import('./terms/evaluate.ts');
 }
 

@@ -16,7 +16,6 @@ CREATE TABLE dropoff_sources (
   id INTEGER PRIMARY KEY,
   name TEXT NOT NULL UNIQUE,
   file TEXT NOT NULL,
-  credit TEXT,
   imported_at TEXT NOT NULL
 ) STRICT;
 

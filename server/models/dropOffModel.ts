@@ -1,25 +1,12 @@
 import {
   haversineKm,
   MAX_DROPOFF_POINTS,
-  type CategoryId,
   type DropOffPoint,
   type DropOffQuery,
-  type MaterialId,
 } from '@binocle/common';
 import type { Database } from '../database/connect.ts';
 import { boxAround, KM_PER_DEGREE, kmPerDegreeEast } from '../utils/boxAround.ts';
-import { splitList } from '../utils/lists.ts';
-
-type PointRow = [
-  id: string,
-  name: string,
-  lat: number,
-  lng: number,
-  categories: string,
-  materials: string,
-  openingHours: string | null,
-  credit: string | null,
-];
+import { toPoint, type PointRow } from './dropOffRow.ts';
 
 // In a city the nearest points lie well inside the radius, so smaller circles are tried first.
 const TRIAL_RADII_KM = [3, 10];
@@ -71,19 +58,4 @@ function circle({ lat, lng, category }: DropOffQuery, radiusKm: number): object 
   const scale = { kmNorth: KM_PER_DEGREE, kmEast: kmPerDegreeEast(lat) };
   // Every list holds the empty text, and no category's id is part of another's.
   return { lat, lng, radiusKm, west, south, east, north, ...scale, category: category ?? '' };
-}
-
-function toPoint(row: PointRow): DropOffPoint {
-  const [id, name, lat, lng, categories, materials, openingHours, credit] = row;
-  return {
-    id,
-    name,
-    lat,
-    lng,
-    categories: splitList(categories) as CategoryId[],
-    materials: splitList(materials) as MaterialId[],
-    source: 'curated',
-    openingHours,
-    credit,
-  };
 }
