@@ -1,0 +1,8 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { App } from '../client/App.tsx';
+import { createBrowserDevice } from './standIns/createBrowserDevice.ts';
+
+// The entry for the browser preview.
+
+createBrowserDevice().then((device) => registerRootComponent(() => <App device={device} />));
