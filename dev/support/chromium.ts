@@ -1,0 +1,7 @@
+import { getChromePath } from 'chrome-launcher';
+import { chromium, type Browser } from 'playwright-core';
+
+/** Starts the Chromium or Chrome that is installed, or the one that CHROME_PATH names. */
+export function launchChromium(args: string[] = []): Promise<Browser> {
+  return chromium.launch({ executablePath: getChromePath(), args });
+}
