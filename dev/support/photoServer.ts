@@ -1,0 +1,45 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { identificationSchema, type Identification } from '@binocle/common';
+import { startProductionServer, type ProductionServer } from './productionServer.ts';
+
+/** Long enough for the first download of the weights. */
+const MODEL_TIMEOUT_MS = 10 * 60 * 1000;
+const POLL_MS = 250;
+
+/** The production server, once its real model is ready. */
+export async function startPhotoServer(
+  settings?: Record<string, string>,
+): Promise<ProductionServer> {
+  const server = await startProductionServer(settings);
+  const deadline = Date.now() + MODEL_TIMEOUT_MS;
+  let reason = '';
+  while (Date.now() < deadline) {
+    const health = await server.call('/health');
+    if (health.ok) return server;
+    reason = await health.text();
+    await sleep(POLL_MS);
+  }
+  await server.stop();
+  throw new Error(`The photo model did not become ready: ${reason}`);
+}
+
+export function postPhoto(
+  server: ProductionServer,
+  photo: Buffer,
+  regionId: string,
+): Promise<Response> {
+  const form = new FormData();
+  form.set('regionId', regionId);
+  form.set('photo', new Blob([new Uint8Array(photo)]), 'photo');
+  return server.call('/identify', { method: 'POST', body: form });
+}
+
+export async function identifyPhoto(
+  server: ProductionServer,
+  photo: Buffer,
+  regionId: string,
+): Promise<Identification> {
+  const response = await postPhoto(server, photo, regionId);
+  if (!response.ok) throw new Error(`A photo was refused: ${await response.text()}`);
+  return identificationSchema.parse(await response.json());
+}
