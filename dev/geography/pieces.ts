@@ -19,7 +19,7 @@ const labelRow = z.object({
 });
 
 /** Every region outside Great Britain, joined from geoBoundaries' communes, parishes and districts. */
-export function drawRegionsFromPieces(): Area[] {
+export function drawRegionsFromPieces(patches: Area[]): Area[] {
   const pieces = readPieces();
   const labelled = readCsv(LABELS_FILE, labelRow).map((label) => {
     const piece = pieces.get(label.shape_id);
@@ -30,7 +30,7 @@ export function drawRegionsFromPieces(): Area[] {
     return toArea(label.region_id, label.part_lat ? keepPartNear(outline, part) : outline);
   });
   // A district's piece often covers the town inside it, so the smaller of two pieces wins.
-  return reshape(labelled, '-clean overlap-rule=min-area -dissolve id');
+  return reshape([...labelled, ...patches], '-clean overlap-rule=min-area -dissolve id');
 }
 
 /** The UK's pieces are counties, too large to tell councils apart, but they give its coast. */
