@@ -37,6 +37,7 @@ export async function shoot(studio: Studio, scene: Scene, setup: PhoneSetup): Pr
     await scene.play(
       createStage(createDriver(page, language), () => backend.getRuleSet(regionId, language)),
     );
+    await page.waitForFunction(() => !document.querySelector('video')?.paused);
     // A phone has no pointer to leave a control looking hovered.
     await page.mouse.move(0, 0);
 
