@@ -238,7 +238,7 @@ AT-8: # Vorarlberg
   bins:
     general: { category: general, name: Restabfall, source: https://frastanz.at/uebersicht/news/muellabholung-funktioniert-weiterhin-805.html }
     packaging: { category: recycling, name: Gelber Sack, colour: yellow, note: de_sack_or_bin, source: https://frastanz.at/uebersicht/news/muellabholung-funktioniert-weiterhin-805.html }
-    paper: { category: paper, name: Altpapier, note: at_street_point, source: https://www.gemeindeverband.at/Themen/Abfall_und_Umwelt/Sammlung_und_Verwertung/Was_wird_gesammelt }
+    paper: { category: paper, name: Altpapier, note: street_point, source: https://www.gemeindeverband.at/Themen/Abfall_und_Umwelt/Sammlung_und_Verwertung/Was_wird_gesammelt }
     food: { category: food, name: Bioabfall, source: https://www.umweltv.at/abfall/bioabfall/ }
     textiles: { category: textiles, name: Altkleidercontainer, note: clothes_bank, source: https://www.gemeindeverband.at/Themen/Abfall_und_Umwelt/Sammlung_und_Verwertung/Was_wird_gesammelt }
     cooking_oil: { category: dropoff_other, name: Öli, note: at_oil_bucket, source: https://www.gemeindeverband.at/Themen/Abfall_und_Umwelt/Sammlung_und_Verwertung/Was_wird_gesammelt }
@@ -255,10 +255,10 @@ AT-9: # Wien
   bins:
     general: { category: general, name: Restmüll, source: https://github.com/Jan-Korytar/DevFest-Linz-AI-Hackathon }
     # Few buildings have their own: https://www.wienerzeitung.at/a/volle-mistkuebel/transparenz
-    packaging: { category: recycling, name: Gelbe Tonne, colour: yellow, dropoff: true, note: at_street_point, source: https://www.wien.gv.at/spezial/klimatour/kreislaufwirtschaft/mull-trennen-macht-sinn/ }
+    packaging: { category: recycling, name: Gelbe Tonne, colour: yellow, dropoff: true, note: street_point, source: https://www.wien.gv.at/spezial/klimatour/kreislaufwirtschaft/mull-trennen-macht-sinn/ }
     paper: { category: paper, name: Altpapier, colour: red, source: https://github.com/Jan-Korytar/DevFest-Linz-AI-Hackathon }
     glass: { category: glass, name: Altglas, dropoff: true, note: glass_by_colour, source: https://www.wenigermist.at/richtig-muell-trennen }
-    food: { category: food, name: Biotonne, colour: brown, note: at_street_point, source: https://github.com/Jan-Korytar/DevFest-Linz-AI-Hackathon }
+    food: { category: food, name: Biotonne, colour: brown, note: street_point, source: https://github.com/Jan-Korytar/DevFest-Linz-AI-Hackathon }
     textiles: { category: textiles, name: Altkleidersammlung, note: clothes_bank, source: https://github.com/Jan-Korytar/DevFest-Linz-AI-Hackathon }
     hazardous: { category: hazardous, name: Problemstoffsammlung, note: hazardous_hand_in, source: https://www.wenigermist.at/problemstoffsammlung }
     centre: { category: dropoff_other, name: Mistplatz, note: recycling_centre, source: https://github.com/Jan-Korytar/DevFest-Linz-AI-Hackathon }

@@ -31,7 +31,7 @@ CH:
     pet: { category: recycling, name: PET-Sammlung, dropoff: true, note: ch_pet, takes: [pet_bottles] }
     plastic_bottles: { category: recycling, name: Plastikflaschen, dropoff: true, note: ch_plastic_bottles, takes: [plastic_bottles] }
     plastic: { category: recycling, name: Kunststoff-Sammelsack, dropoff: true, takes: [plastic, drink_cartons] }
-    metal: { category: recycling, name: Alu und Weissblech, dropoff: true, note: dk_public_container, takes: [metal] }
+    metal: { category: recycling, name: Alu und Weissblech, dropoff: true, note: public_container, takes: [metal] }
     paper: { category: paper, name: Papier, note: ch_bundles, takes: [paper] }
     cardboard: { category: paper, name: Karton, note: ch_bundles, takes: [cardboard] }
     glass: { category: glass, name: Altglas, dropoff: true, note: glass_by_colour, takes: [glass] }
@@ -48,7 +48,7 @@ CH:
     centre: { category: dropoff_other, name: Entsorgungshof, note: recycling_centre, takes: [recycling_centre] }
     bulky: { category: dropoff_other, name: Sperrgut, note: bulky_pickup, takes: [bulky] }
     scrap_metal: { category: dropoff_other, name: Altmetall, note: ch_collected_or_brought, takes: [scrap_metal] }
-    cooking_oil: { category: dropoff_other, name: Altölsammlung, note: dk_public_container, takes: [cooking_oil] }
+    cooking_oil: { category: dropoff_other, name: Altölsammlung, note: public_container, takes: [cooking_oil] }
     shop: { category: dropoff_other, name: Verkaufsstelle, note: seller_take_back, takes: [shop_return] }
   kinds:
     pizza_box: { stream: residual, except: { clean_and_dry: cardboard } }
@@ -127,7 +127,7 @@ ch-french:
     pet: { category: recycling, name: Collecte du PET, dropoff: true, note: ch_pet }
     plastic_bottles: { category: recycling, name: Flaconnages, dropoff: true, note: ch_plastic_bottles }
     plastic: { category: recycling, name: Sac pour plastiques, dropoff: true }
-    metal: { category: recycling, name: Alu et fer-blanc, dropoff: true, note: dk_public_container }
+    metal: { category: recycling, name: Alu et fer-blanc, dropoff: true, note: public_container }
     paper: { category: paper, name: Papier, note: ch_collected_or_brought }
     cardboard: { category: paper, name: Carton, note: ch_collected_or_brought }
     glass: { category: glass, name: Verre, dropoff: true, note: glass_by_colour }
@@ -144,7 +144,7 @@ ch-french:
     centre: { category: dropoff_other, name: Déchetterie, note: recycling_centre }
     bulky: { category: dropoff_other, name: Encombrants, note: bulky_pickup }
     scrap_metal: { category: dropoff_other, name: Ferraille, note: ch_collected_or_brought }
-    cooking_oil: { category: dropoff_other, name: Huiles usagées, note: dk_public_container }
+    cooking_oil: { category: dropoff_other, name: Huiles usagées, note: public_container }
     shop: { category: dropoff_other, name: Point de vente, note: seller_take_back }
 
 # Names: https://www.tresa.ch/?p=15213 and https://docslib.org/doc/4678621/quartiere-di-castagnola-cassarate-ruvigliana.
@@ -157,8 +157,8 @@ ch-italian:
     pet: { category: recycling, name: Raccolta PET, dropoff: true, note: ch_pet }
     plastic_bottles: { category: recycling, name: Flaconi di plastica, dropoff: true, note: ch_plastic_bottles }
     plastic: { category: recycling, name: Sacco per la plastica, dropoff: true }
-    metal: { category: recycling, name: Alluminio e latta, dropoff: true, note: dk_public_container }
-    paper: { category: paper, name: Carta e cartone, dropoff: true, note: dk_public_container }
+    metal: { category: recycling, name: Alluminio e latta, dropoff: true, note: public_container }
+    paper: { category: paper, name: Carta e cartone, dropoff: true, note: public_container }
     glass: { category: glass, name: Vetro, dropoff: true, note: glass_by_colour }
     food: { category: food, name: Umido, note: ch_collected_or_brought }
     garden: { category: garden, name: Scarti vegetali, note: ch_collected_or_brought }
@@ -173,7 +173,7 @@ ch-italian:
     centre: { category: dropoff_other, name: Ecocentro, note: recycling_centre }
     bulky: { category: dropoff_other, name: Ingombranti, note: bulky_pickup }
     scrap_metal: { category: dropoff_other, name: Metalli, note: ch_collected_or_brought }
-    cooking_oil: { category: dropoff_other, name: Oli usati, note: dk_public_container }
+    cooking_oil: { category: dropoff_other, name: Oli usati, note: public_container }
     shop: { category: dropoff_other, name: Punto vendita, note: seller_take_back }
 
 # Bilingual cantons name each bin twice, the majority's language first.
@@ -184,7 +184,7 @@ ch-french-german:
     pet: { category: recycling, name: Collecte du PET / PET-Sammlung, dropoff: true, note: ch_pet }
     plastic_bottles: { category: recycling, name: Flaconnages / Plastikflaschen, dropoff: true, note: ch_plastic_bottles }
     plastic: { category: recycling, name: Sac pour plastiques / Kunststoff-Sammelsack, dropoff: true }
-    metal: { category: recycling, name: Alu et fer-blanc / Alu und Weissblech, dropoff: true, note: dk_public_container }
+    metal: { category: recycling, name: Alu et fer-blanc / Alu und Weissblech, dropoff: true, note: public_container }
     paper: { category: paper, name: Papier, note: ch_collected_or_brought }
     cardboard: { category: paper, name: Carton / Karton, note: ch_collected_or_brought }
     glass: { category: glass, name: Verre / Altglas, dropoff: true, note: glass_by_colour }
@@ -201,7 +201,7 @@ ch-french-german:
     centre: { category: dropoff_other, name: Déchetterie / Entsorgungshof, note: recycling_centre }
     bulky: { category: dropoff_other, name: Encombrants / Sperrgut, note: bulky_pickup }
     scrap_metal: { category: dropoff_other, name: Ferraille / Altmetall, note: ch_collected_or_brought }
-    cooking_oil: { category: dropoff_other, name: Huiles usagées / Altölsammlung, note: dk_public_container }
+    cooking_oil: { category: dropoff_other, name: Huiles usagées / Altölsammlung, note: public_container }
     shop: { category: dropoff_other, name: Point de vente / Verkaufsstelle, note: seller_take_back }
 
 ch-german-french:
@@ -211,7 +211,7 @@ ch-german-french:
     pet: { category: recycling, name: PET-Sammlung / Collecte du PET, dropoff: true, note: ch_pet }
     plastic_bottles: { category: recycling, name: Plastikflaschen / Flaconnages, dropoff: true, note: ch_plastic_bottles }
     plastic: { category: recycling, name: Kunststoff-Sammelsack / Sac pour plastiques, dropoff: true }
-    metal: { category: recycling, name: Alu und Weissblech / Alu et fer-blanc, dropoff: true, note: dk_public_container }
+    metal: { category: recycling, name: Alu und Weissblech / Alu et fer-blanc, dropoff: true, note: public_container }
     paper: { category: paper, name: Papier, note: ch_bundles }
     cardboard: { category: paper, name: Karton / Carton, note: ch_bundles }
     glass: { category: glass, name: Altglas / Verre, dropoff: true, note: glass_by_colour }
@@ -228,7 +228,7 @@ ch-german-french:
     centre: { category: dropoff_other, name: Entsorgungshof / Déchetterie, note: recycling_centre }
     bulky: { category: dropoff_other, name: Sperrgut / Encombrants, note: bulky_pickup }
     scrap_metal: { category: dropoff_other, name: Altmetall / Ferraille, note: ch_collected_or_brought }
-    cooking_oil: { category: dropoff_other, name: Altölsammlung / Huiles usagées, note: dk_public_container }
+    cooking_oil: { category: dropoff_other, name: Altölsammlung / Huiles usagées, note: public_container }
     shop: { category: dropoff_other, name: Verkaufsstelle / Point de vente, note: seller_take_back }
 
 ch-german-italian:
@@ -238,7 +238,7 @@ ch-german-italian:
     pet: { category: recycling, name: PET-Sammlung / Raccolta PET, dropoff: true, note: ch_pet }
     plastic_bottles: { category: recycling, name: Plastikflaschen / Flaconi di plastica, dropoff: true, note: ch_plastic_bottles }
     plastic: { category: recycling, name: Kunststoff-Sammelsack / Sacco per la plastica, dropoff: true }
-    metal: { category: recycling, name: Alu und Weissblech / Alluminio e latta, dropoff: true, note: dk_public_container }
+    metal: { category: recycling, name: Alu und Weissblech / Alluminio e latta, dropoff: true, note: public_container }
     paper: { category: paper, name: Papier / Carta, note: ch_bundles }
     cardboard: { category: paper, name: Karton / Cartone, note: ch_bundles }
     glass: { category: glass, name: Altglas / Vetro, dropoff: true, note: glass_by_colour }
@@ -255,7 +255,7 @@ ch-german-italian:
     centre: { category: dropoff_other, name: Entsorgungshof / Ecocentro, note: recycling_centre }
     bulky: { category: dropoff_other, name: Sperrgut / Ingombranti, note: bulky_pickup }
     scrap_metal: { category: dropoff_other, name: Altmetall / Metalli, note: ch_collected_or_brought }
-    cooking_oil: { category: dropoff_other, name: Altölsammlung / Oli usati, note: dk_public_container }
+    cooking_oil: { category: dropoff_other, name: Altölsammlung / Oli usati, note: public_container }
     shop: { category: dropoff_other, name: Verkaufsstelle / Punto vendita, note: seller_take_back }
 
 CH-AG: # Aargau
@@ -400,7 +400,7 @@ CH-SH: # Schaffhausen
   kinds: # Schaffhausen's list, and https://m.stadt-schaffhausen.ch/index.php?apid=1133998044
     drinking_glass: { stream: residual, except: { large_amount: recycling_centre } }
     heatproof_glass: { stream: residual, except: { large_amount: recycling_centre } }
-    meat_fish: { stream: residual, except: { lt_cooked: food } }
+    meat_fish: { stream: residual, except: { cooked: food } }
   items:
     sausage: { stream: food, except: { ch_refused: residual, no_food_collection: residual } }
     chicken_bones: residual

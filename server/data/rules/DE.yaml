@@ -213,7 +213,7 @@ DE-01053: # Herzogtum Lauenburg
   authority: { name: Abfallwirtschaft Südholstein, url: https://www.awsh.de }
   bins:
     general: { category: general, name: Restabfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/awsh_de }
-    packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: de_lid_colour, source: https://themenwelten.abendblatt.de/lokales/abfallwirtschaft-suedholstein-awsh-recycling-stormarn-sprecher-olaf-stoetefalke-neue-tonne-98809 }
+    packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: lid_colour, source: https://themenwelten.abendblatt.de/lokales/abfallwirtschaft-suedholstein-awsh-recycling-stormarn-sprecher-olaf-stoetefalke-neue-tonne-98809 }
     paper: { category: paper, name: Papiertonne, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/awsh_de }
     food: { category: food, name: Bioabfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/awsh_de }
 
@@ -273,7 +273,7 @@ DE-01062: # Stormarn
   authority: { name: Abfallwirtschaft Südholstein, url: https://www.awsh.de }
   bins:
     general: { category: general, name: Restabfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/awsh_de }
-    packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: de_lid_colour, source: https://themenwelten.abendblatt.de/lokales/abfallwirtschaft-suedholstein-awsh-recycling-stormarn-sprecher-olaf-stoetefalke-neue-tonne-98809 }
+    packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: lid_colour, source: https://themenwelten.abendblatt.de/lokales/abfallwirtschaft-suedholstein-awsh-recycling-stormarn-sprecher-olaf-stoetefalke-neue-tonne-98809 }
     paper: { category: paper, name: Papiertonne, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/awsh_de }
     food: { category: food, name: Bioabfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/awsh_de }
 
@@ -753,7 +753,7 @@ DE-05382: # Rhein-Sieg-Kreis
   authority: { name: RSAG Rhein-Sieg Abfallwirtschaftsgesellschaft, url: https://www.rsag.de }
   bins:
     general: { category: general, name: Restmüll, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/rsag_de }
-    packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: de_lid_colour, source: https://recyclingmagazin.de/2011/10/04/180-000-wertstofftonnen-werden-im-rhein-sieg-kreis-aufgestellt }
+    packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: lid_colour, source: https://recyclingmagazin.de/2011/10/04/180-000-wertstofftonnen-werden-im-rhein-sieg-kreis-aufgestellt }
     paper: { category: paper, name: Papiertonne, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/rsag_de }
     food: { category: food, name: Biotonne, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/rsag_de }
 
@@ -848,7 +848,7 @@ DE-05762: # Höxter
   authority: { name: Abfallservice Kreis Höxter, url: https://abfallservice.kreis-hoexter.de }
   bins:
     general: { category: general, name: Restabfall, note: seen_in_part, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/lobbe_app }
-    packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: de_lid_colour, source: https://riesenbaerenklau.kreis-hoexter.de/abfallberatung/gelbe-saecke/index.html }
+    packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: lid_colour, source: https://riesenbaerenklau.kreis-hoexter.de/abfallberatung/gelbe-saecke/index.html }
     paper: { category: paper, name: Altpapier, note: seen_in_part, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/lobbe_app }
     food: { category: food, name: Bioabfall, note: seen_in_part, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/lobbe_app }
 
@@ -870,7 +870,7 @@ DE-05774: # Paderborn
   authority: { name: A.V.E. Kreis Paderborn, url: http://www.ave-kreis-paderborn.de }
   bins:
     general: { category: general, name: Restmülltonne, note: seen_in_part, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/jumomind_de }
-    packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: de_lid_colour, source: https://meine-wertstofftonne.de }
+    packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: lid_colour, source: https://meine-wertstofftonne.de }
     paper: { category: paper, name: Blaue Tonne, colour: blue, note: seen_in_part, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/jumomind_de }
     food: { category: food, name: Biotonne, note: seen_in_part, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/jumomind_de }
 
@@ -1455,10 +1455,10 @@ DE-08212: # Karlsruhe (Stadt)
   parent: de-wertstofftonne
   authority: { name: Stadt Karlsruhe, url: https://www.karlsruhe.de }
   bins:
-    general: { category: general, name: Restmüll, colour: black, note: de_lid_colour, source: https://presse.karlsruhe.de/db/stadtzeitung/jahr2020/woche34/entsorgung_umweltgerecht_entsorgen.html }
-    packaging: { category: recycling, name: Wertstofftonne, colour: red, note: de_lid_colour, source: https://bnn.de/karlsruhe/karlsruhe-stadt/bleibt-die-wertstofftonne-bei-fehlwuerfen-kuenftig-stehen-muellabfuhr-wird-teurer }
-    paper: { category: paper, name: Papiertonne, colour: blue, note: de_lid_colour, source: https://presse.karlsruhe.de/db/stadtzeitung/jahr2020/woche34/entsorgung_umweltgerecht_entsorgen.html }
-    food: { category: food, name: Biotonne, colour: green, note: de_lid_colour, source: https://ka.stadtwiki.net/Entsorgung_und_Abfall }
+    general: { category: general, name: Restmüll, colour: black, note: lid_colour, source: https://presse.karlsruhe.de/db/stadtzeitung/jahr2020/woche34/entsorgung_umweltgerecht_entsorgen.html }
+    packaging: { category: recycling, name: Wertstofftonne, colour: red, note: lid_colour, source: https://bnn.de/karlsruhe/karlsruhe-stadt/bleibt-die-wertstofftonne-bei-fehlwuerfen-kuenftig-stehen-muellabfuhr-wird-teurer }
+    paper: { category: paper, name: Papiertonne, colour: blue, note: lid_colour, source: https://presse.karlsruhe.de/db/stadtzeitung/jahr2020/woche34/entsorgung_umweltgerecht_entsorgen.html }
+    food: { category: food, name: Biotonne, colour: green, note: lid_colour, source: https://ka.stadtwiki.net/Entsorgung_und_Abfall }
   kinds:
     soft_garden_waste: green_waste # https://ka.stadtwiki.net/Entsorgung_und_Abfall
     woody_garden_waste: green_waste
@@ -1481,7 +1481,7 @@ DE-08222: # Mannheim
   authority: { name: Stadt Mannheim, url: https://mannheim.de }
   bins:
     general: { category: general, name: Restmüll, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/abfallnavi_de }
-    packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: de_lid_colour, source: 'https://www.mannheimer-morgen.de/orte/mannheim_artikel,-mannheim-joghurt-becher-nicht-ausspuelen-diese-muell-tipps-gibt-die-stadt-mannheim-_arid,2182896.html' }
+    packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: lid_colour, source: 'https://www.mannheimer-morgen.de/orte/mannheim_artikel,-mannheim-joghurt-becher-nicht-ausspuelen-diese-muell-tipps-gibt-die-stadt-mannheim-_arid,2182896.html' }
     paper: { category: paper, name: Altpapier, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/abfallnavi_de }
     food: { category: food, name: Biotonne, colour: brown, source: 'https://www.mannheimer-morgen.de/orte/mannheim_artikel,-mannheim-joghurt-becher-nicht-ausspuelen-diese-muell-tipps-gibt-die-stadt-mannheim-_arid,2182896.html' }
   kinds:
@@ -2010,7 +2010,7 @@ DE-09564: # Nürnberg
   bins:
     general: { category: general, name: Restabfallbehälter, colour: grey, source: https://www.nuernberg.de/internet/abfallwirtschaft/restmuell.html }
     packaging: { category: recycling, name: Gelbe Tonne, colour: yellow, source: 'https://www.br.de/nachrichten/bayern/gelbe-tonne-kommt-nuernberg-schafft-den-gelben-sack-ab,RczVuZM' }
-    food: { category: food, name: Biotonne, colour: green, note: de_lid_colour, source: https://www.nuernberg.de/internet/abfallwirtschaft/biomuell.html }
+    food: { category: food, name: Biotonne, colour: green, note: lid_colour, source: https://www.nuernberg.de/internet/abfallwirtschaft/biomuell.html }
 
 DE-09565: # Schwabach
   parent: de-gelber-sack
@@ -2224,7 +2224,7 @@ DE-11000: # Berlin
     general: { category: general, name: Hausmüll, colour: grey, source: https://www.bsr.de/die-berliner-stadtreinigung-in-leichter-sprache-24048.php }
     packaging: { category: recycling, name: Wertstofftonne, colour: yellow, note: de_yellow_or_orange, source: http://berlin-recycling.de/wissen/muelltrennung/was-gehoert-in-welche-tonne/gelbe-tonne }
     paper: { category: paper, name: Blaue Tonne, colour: blue, source: https://www.bsr.de/die-berliner-stadtreinigung-in-leichter-sprache-24048.php }
-    food: { category: food, name: Biogut, colour: brown, note: de_lid_colour, source: https://www.bsr.de/die-berliner-stadtreinigung-in-leichter-sprache-24048.php }
+    food: { category: food, name: Biogut, colour: brown, note: lid_colour, source: https://www.bsr.de/die-berliner-stadtreinigung-in-leichter-sprache-24048.php }
     centre: { category: dropoff_other, name: Recyclinghof, note: recycling_centre, source: https://stadtundland.de/wohnen/stadtundland-magazin/ausgabe-87-juni-2025/so-trennen-sie-richtig-muell }
   items:
     # Biogut takes garden waste, so no home needs the extra Laubtonne. It takes kitchen roll, but no soil:

@@ -105,7 +105,7 @@ DK:
 dk-glass-bank:
   parent: DK
   bins:
-    glass: { category: glass, name: Glas, dropoff: true, note: dk_public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
+    glass: { category: glass, name: Glas, dropoff: true, note: public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
 
 DK-0101: # København
   parent: DK
@@ -123,7 +123,7 @@ DK-0101: # København
     bulky: { category: dropoff_other, name: Storskrald, note: bulky_pickup, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     nappies: { category: general, name: Bleaffald, takes: [nappies], note: some_homes, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     # Street containers rest on an old page: https://uniavisen.dk/en/guide-the-danish-recycling-system/
-    glass: { category: glass, name: Glas, dropoff: true, note: dk_public_container }
+    glass: { category: glass, name: Glas, dropoff: true, note: public_container }
   kinds:
     hardback_book: paper
     gift_wrap: { stream: paper, except: { foil_or_glitter: residual } }
@@ -134,7 +134,7 @@ DK-0101: # København
     heatproof_glass: residual
     cooking_oil: food
     invasive_plant: residual
-    nappy: { stream: residual, except: { dk_nappy_bin: nappies } }
+    nappy: { stream: residual, except: { nappy_bin: nappies } }
   items:
     greasy_pizza_box: { stream: cardboard, except: { not_empty: residual } }
     toothbrush: residual
@@ -996,11 +996,11 @@ DK-0563: # Fanø
     general: { category: general, name: Restaffald, colour: "#141414", note: sign_colour, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     food: { category: food, name: Madaffald, colour: "#00A04B", note: sign_colour, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     garden: { category: garden, name: Haveaffald, note: some_homes, unless: { when: no_such_bin, bin: green_waste }, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
-    plastic: { category: recycling, name: Plast, dropoff: true, note: dk_public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
-    cartons: { category: recycling, name: Mad- og drikkekartoner, dropoff: true, note: dk_public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
-    metal: { category: recycling, name: Metal, dropoff: true, note: dk_public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
-    paper: { category: paper, name: Papir, dropoff: true, note: dk_public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
-    cardboard: { category: paper, name: Pap, dropoff: true, note: dk_public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
+    plastic: { category: recycling, name: Plast, dropoff: true, note: public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
+    cartons: { category: recycling, name: Mad- og drikkekartoner, dropoff: true, note: public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
+    metal: { category: recycling, name: Metal, dropoff: true, note: public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
+    paper: { category: paper, name: Papir, dropoff: true, note: public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
+    cardboard: { category: paper, name: Pap, dropoff: true, note: public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
 
 DK-0573: # Varde
   parent: DK
@@ -1239,7 +1239,7 @@ DK-0741: # Samsø
   parent: dk-glass-bank
   authority: { name: Samsø Kommune, url: https://www.samsoe.dk/borger/natur-miljoe-og-renovation/vores-renovation/hvordan-sorterer-du }
   bins:
-    cardboard: { category: paper, name: Pap, dropoff: true, note: dk_public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
+    cardboard: { category: paper, name: Pap, dropoff: true, note: public_container, source: https://github.com/OliOliKT/affaldsguide-danmark-android }
   kinds:
     pizza_box: { stream: residual, except: { clean_and_dry: cardboard } }
 

@@ -28,7 +28,7 @@ EE:
     general: { category: general, name: Segaolmejäätmed, takes: [residual] }
     packaging: { category: recycling, name: Plast- ja metallpakend, colour: yellow, dropoff: true, note: ee_packaging, takes: [light_packaging] }
     paper: { category: paper, name: Paber ja kartong, colour: blue, note: ee_paper, takes: [paper] }
-    glass: { category: glass, name: Klaaspakend, colour: green, dropoff: true, note: dk_public_container, unless: { when: ee_no_glass_container, bin: packaging }, takes: [glass] }
+    glass: { category: glass, name: Klaaspakend, colour: green, dropoff: true, note: public_container, unless: { when: ee_no_glass_container, bin: packaging }, takes: [glass] }
     food: { category: food, name: Biojäätmed, takes: [food] }
     green_waste: { category: garden, name: Aia- ja haljastujäätmed, dropoff: true, note: green_waste_site, takes: [green_waste] }
     deposit: { category: deposit, name: Taaraautomaat, dropoff: true, note: return_machine, takes: [deposit_cans, deposit_plastic, deposit_glass] }
@@ -63,7 +63,7 @@ EE:
     textile_packaging: light_packaging
     empty_paint_tub: hazardous
     glass_juice_bottle: { stream: deposit_glass, except: { no_deposit_mark: glass } }
-    compostable_bag: { stream: residual, except: { fi_caddy_liner: food } }
+    compostable_bag: { stream: residual, except: { caddy_liner: food } }
     wallpaper: { stream: residual, except: { large_amount: recycling_centre } }
     dead_animal: ask_first # unsourced
     scrap_vehicle: ask_first # https://www.kiilivald.ee/keskkond/jaatmete-sorteerimine
@@ -166,7 +166,7 @@ EE-0431: # Lääne-Harju vald
   bins:
     packaging: { category: recycling, name: Pakendid, colour: yellow, dropoff: true, note: ee_packaging, source: https://laaneharju.ee/jaatmete-liigiti-kogumine }
     paper: { category: paper, name: Paber ja kartong, colour: blue, note: ee_paper, source: https://laaneharju.ee/jaatmete-liigiti-kogumine }
-    glass: { category: glass, name: Klaaspakend, colour: green, dropoff: true, note: dk_public_container, unless: { when: ee_no_glass_container, bin: packaging }, source: https://laaneharju.ee/jaatmete-liigiti-kogumine }
+    glass: { category: glass, name: Klaaspakend, colour: green, dropoff: true, note: public_container, unless: { when: ee_no_glass_container, bin: packaging }, source: https://laaneharju.ee/jaatmete-liigiti-kogumine }
 
 EE-0432: # Luunja vald
   parent: ee-ragn-sells
@@ -201,7 +201,7 @@ EE-0651: # Raasiku vald
     general: { category: general, name: Segaolmejäätmed, source: https://sonumitooja.ee/liigiti-sorteerimise-korral-raasiku-vallas-prugivedu-ei-kalline/ }
     packaging: { category: recycling, name: Segapakend, colour: yellow, note: ee_packaging, source: https://sonumitooja.ee/liigiti-sorteerimise-korral-raasiku-vallas-prugivedu-ei-kalline/ }
     paper: { category: paper, name: Paber ja kartong, colour: blue, note: ee_paper, source: https://sonumitooja.ee/liigiti-sorteerimise-korral-raasiku-vallas-prugivedu-ei-kalline/ }
-    glass: { category: glass, name: Klaaspakend, dropoff: false, note: at_street_point, source: https://sonumitooja.ee/liigiti-sorteerimise-korral-raasiku-vallas-prugivedu-ei-kalline/ }
+    glass: { category: glass, name: Klaaspakend, dropoff: false, note: street_point, source: https://sonumitooja.ee/liigiti-sorteerimise-korral-raasiku-vallas-prugivedu-ei-kalline/ }
     food: { category: food, name: Biolagunevad köögi- ja sööklajäätmed, source: https://sonumitooja.ee/liigiti-sorteerimise-korral-raasiku-vallas-prugivedu-ei-kalline/ }
 
 EE-0653: # Rae vald
@@ -223,7 +223,7 @@ EE-0668: # Rapla vald
   authority: { name: Rapla vald, url: https://rapla.kovtp.ee }
   bins:
     packaging: { category: recycling, name: Segapakend, colour: yellow, dropoff: true, note: ee_packaging, source: https://rapla.kovtp.ee/uudised-ja-teated/-/asset_publisher/sJPTmAKPg162/content/otsusta-looduse-heaks-sorteeri-pakendeid- }
-    glass: { category: glass, name: Klaaspakend, colour: green, dropoff: true, note: dk_public_container, unless: { when: ee_no_glass_container, bin: packaging }, source: https://rapla.kovtp.ee/uudised-ja-teated/-/asset_publisher/sJPTmAKPg162/content/otsusta-looduse-heaks-sorteeri-pakendeid- }
+    glass: { category: glass, name: Klaaspakend, colour: green, dropoff: true, note: public_container, unless: { when: ee_no_glass_container, bin: packaging }, source: https://rapla.kovtp.ee/uudised-ja-teated/-/asset_publisher/sJPTmAKPg162/content/otsusta-looduse-heaks-sorteeri-pakendeid- }
 
 EE-0708: # Räpina vald
   parent: EE
@@ -265,7 +265,7 @@ EE-0784: # Tallinn
     packaging: { category: recycling, name: Segapakend, colour: yellow, dropoff: true, note: ee_packaging, unless: { when: ee_packaging_bag, bin: packaging_bag }, source: https://issuu.com/tallinna_keskkonnaamet/docs/pakendid_a5_rus_uus3 }
     packaging_bag: { category: recycling, name: Pakendikott, note: some_homes, source: https://www.tallinn.ee/en/news/separate-collection-waste-helps-preserve-environment-and-save-waste-collection-costs }
     paper: { category: paper, name: Paber ja kartong, colour: blue, note: ee_paper, source: https://www.tallinn.ee/et/keskkond/paber-ja-kartong }
-    glass: { category: glass, name: Klaaspakend, colour: green, dropoff: true, note: dk_public_container, unless: { when: ee_packaging_bag, bin: packaging_bag }, source: https://issuu.com/tallinna_keskkonnaamet/docs/pakendid_a5_rus_uus3 }
+    glass: { category: glass, name: Klaaspakend, colour: green, dropoff: true, note: public_container, unless: { when: ee_packaging_bag, bin: packaging_bag }, source: https://issuu.com/tallinna_keskkonnaamet/docs/pakendid_a5_rus_uus3 }
     food: { category: food, name: Biojäätmed, source: https://www.tallinn.ee/en/guide-sorting-waste }
     worn_textiles: { category: textiles, name: Tekstiilijäätmed jäätmejaamas, note: recycling_centre, source: https://www.tallinn.ee/en/node/343160 }
   kinds:
@@ -286,7 +286,7 @@ EE-0793: # Tartu linn
     packaging: { category: recycling, name: Plast- ja metallpakend, colour: yellow, dropoff: true, note: ee_packaging, unless: { when: ee_packaging_bag, bin: packaging_bag }, source: https://tartu.ee/en/waste-management }
     packaging_bag: { category: recycling, name: Pakendikott, note: some_homes, source: https://tartu.ee/en/waste-management }
     paper: { category: paper, name: Vanapaber ja papp, colour: blue, note: ee_paper, source: https://tartu.ee/et/jaatmeinfo }
-    glass: { category: glass, name: Klaaspakend, colour: green, dropoff: true, note: dk_public_container, unless: { when: ee_no_glass_container, bin: packaging }, source: https://tartu.ee/en/waste-management }
+    glass: { category: glass, name: Klaaspakend, colour: green, dropoff: true, note: public_container, unless: { when: ee_no_glass_container, bin: packaging }, source: https://tartu.ee/en/waste-management }
     food: { category: food, name: Biojäätmed, source: https://tartu.ee/et/jaatmeinfo }
 
 EE-0796: # Tartu vald

@@ -47,10 +47,10 @@ FI:
     gift_wrap: residual
     kitchen_paper: food
     cardboard_object: residual
-    pizza_box: { stream: cardboard, except: { fi_food_stuck: residual } }
+    pizza_box: { stream: cardboard, except: { food_stuck: residual } }
     paper_cup: cardboard
     drink_carton: cardboard
-    composite_packaging: { stream: cardboard, except: { fi_food_stuck: residual } }
+    composite_packaging: { stream: cardboard, except: { food_stuck: residual } }
     household_film: { stream: residual, except: { packaging: plastic_film } }
     compostable_plastic: { stream: plastic, except: { not_packaging: residual } }
     coffee_capsule: { stream: residual, except: { emptied: plastic } }
@@ -76,18 +76,18 @@ FI:
     fluorescent_lamp: hazardous
   items:
     # Carton
-    paper_plate: { stream: cardboard, except: { fi_food_stuck: residual } }
-    burger_box: { stream: cardboard, except: { fi_food_stuck: residual } }
-    popcorn_bag: { stream: cardboard, except: { fi_food_stuck: residual } }
-    greasy_pizza_box: { stream: cardboard, except: { fi_food_stuck: residual } } # unsourced
+    paper_plate: { stream: cardboard, except: { food_stuck: residual } }
+    burger_box: { stream: cardboard, except: { food_stuck: residual } }
+    popcorn_bag: { stream: cardboard, except: { food_stuck: residual } }
+    greasy_pizza_box: { stream: cardboard, except: { food_stuck: residual } } # unsourced
     gift_bag: residual
     padded_envelope: residual # unsourced
     # Plastic
-    plastic_plate: { stream: plastic, except: { fi_food_stuck: residual } }
+    plastic_plate: { stream: plastic, except: { food_stuck: residual } }
     empty_paint_tub: { stream: plastic, except: { not_empty: hazardous } }
     empty_glue_container: { stream: plastic, except: { not_empty: hazardous } }
     makeup_packaging: residual
-    compostable_bag: { stream: plastic, except: { fi_caddy_liner: food, not_packaging: residual } }
+    compostable_bag: { stream: plastic, except: { caddy_liner: food, not_packaging: residual } }
     compostable_cutlery: residual
     compostable_capsule: residual
     other_bioplastic: { stream: residual, except: { packaging: plastic } }

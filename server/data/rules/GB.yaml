@@ -33,7 +33,7 @@ GB:
     hazardous: { category: hazardous, name: Hazardous waste, note: hazardous_hand_in, takes: [hazardous] }
     batteries: { category: hazardous, name: Battery collection point, note: battery_box, takes: [batteries] }
     pharmacy: { category: hazardous, name: Pharmacy, note: pharmacy, takes: [medicines] }
-    sharps: { category: hazardous, name: Sharps bin, note: gb_sharps, takes: [sharps] }
+    sharps: { category: hazardous, name: Sharps bin, note: sharps_bin, takes: [sharps] }
     ask_first: { category: hazardous, name: Specialist disposal, note: ask_first, takes: [ask_first] }
     electrical: { category: electrical, name: Electrical recycling point, note: electrical_take_back, takes: [electrical] }
     centre: { category: dropoff_other, name: Recycling centre, note: recycling_centre, takes: [recycling_centre] }
@@ -155,7 +155,7 @@ gb-wales: # Mostly sorted at home into several boxes and bags
     glass: { category: glass, name: Glass recycling, dropoff: false, note: gb_container_unknown, unless: { when: gb_no_glass_collection, bin: bottle_bank } }
     nappies: { category: general, name: Nappy collection, note: some_homes, takes: [nappies] }
   kinds:
-    nappy: { stream: residual, except: { dk_nappy_bin: nappies } }
+    nappy: { stream: residual, except: { nappy_bin: nappies } }
 
 gb-northern-ireland:
   parent: GB

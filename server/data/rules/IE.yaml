@@ -30,7 +30,7 @@ IE:
     hazardous: { category: hazardous, name: Hazardous waste at the civic amenity site, note: hazardous_hand_in, takes: [hazardous] }
     batteries: { category: hazardous, name: Battery box, colour: blue, note: battery_box, takes: [batteries] }
     pharmacy: { category: hazardous, name: Pharmacy, note: pharmacy, takes: [medicines] }
-    sharps: { category: hazardous, name: Sharps bin, note: gb_sharps, takes: [sharps] }
+    sharps: { category: hazardous, name: Sharps bin, note: sharps_bin, takes: [sharps] }
     ask_first: { category: hazardous, name: Specialist disposal, note: ask_first, takes: [ask_first] }
     electrical: { category: electrical, name: Civic amenity site or shop, note: electrical_take_back, takes: [electrical] }
     centre: { category: dropoff_other, name: Civic amenity site, note: recycling_centre, takes: [recycling_centre] }

@@ -427,7 +427,7 @@ lt-telsiai: # Telšiai region
     # The sorting guide
     pizza_box: { stream: food, except: { clean_and_dry: cardboard } }
     greasy_cardboard: food
-    meat_fish: { stream: residual, except: { lt_cooked: food } }
+    meat_fish: { stream: residual, except: { cooked: food } }
     # https://tratc.lt/atlieku-rusiavimas-2/popieriaus-plastiko-ir-metalo-pakuociu-atliekos
     coffee_capsule: { stream: residual, except: { emptied: light_packaging } }
     empty_aerosol: { stream: metal, except: { not_empty: hazardous } }
@@ -438,7 +438,7 @@ lt-telsiai: # Telšiai region
     # The sorting guide: meat, fish and eggs are refused only when raw
     sausage: food
     chicken_bones: food
-    egg: { stream: residual, except: { lt_cooked: food } }
+    egg: { stream: residual, except: { cooked: food } }
 
 LT-61: # Mažeikių rajono savivaldybė
   parent: lt-telsiai

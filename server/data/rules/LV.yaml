@@ -98,7 +98,7 @@ LV-0001000: # Rīga
     gift_bag: { stream: residual, except: { lv_not_glossy: cardboard } }
     confidential_papers: residual
     # https://www.la.lv/riga-vietam-pazudusas-bio-miskastes-iemesls-banals-lai-izmestu-mizas-ir-japerk-speciali-maisini
-    compostable_bag: { stream: residual, except: { fi_caddy_liner: food } }
+    compostable_bag: { stream: residual, except: { caddy_liner: food } }
 
 lv-zaao: # ZAAO, in northern Vidzeme
   parent: LV
@@ -256,7 +256,7 @@ LV-0007000: # Ventspils
     food: { category: food, name: BIO atkritumi, colour: brown, note: lv_bio, source: https://ventspils.lv/jaunas-iespejas-ertakai-bio-atkritumu-skirosanai }
     centre: { category: dropoff_other, name: Šķiroto atkritumu savākšanas laukums, note: recycling_centre, source: https://www.ventspilnieks.lv/zinas/zalo-atkritumu-apsaimniekosana/ }
   items:
-    compostable_bag: { stream: residual, except: { fi_caddy_liner: food } } # From the BIO bin's source.
+    compostable_bag: { stream: residual, except: { caddy_liner: food } } # From the BIO bin's source.
 
 LV-0056000: # Ventspils novads
   parent: lv-vlk
@@ -275,7 +275,7 @@ LV-0029000: # Gulbenes novads
     food: { category: food, name: BIO atkritumi, colour: brown, note: lv_bio, source: https://www.gulbene.lv/lv/jaunums/gulbene-izvietos-biologisko-atkritumu-konteinerus }
   # https://www.gulbene.lv/lv/sia-pilsetvides-serviss-uzsak-bio-atkritumu-apsaimniekosanu-gulbenes-novada
   kinds:
-    meat_fish: { stream: residual, except: { lt_cooked: food } }
+    meat_fish: { stream: residual, except: { cooked: food } }
   items:
     chicken_bones: residual
     cheese: residual
@@ -377,7 +377,7 @@ LV-0040000: # Ogres novads
     centre: { category: dropoff_other, name: Atkritumu šķirošanas laukums, note: recycling_centre, source: https://www.ogrenet.lv/aktuali/lidz-20-novembrim-ogre-un-lielvarde-var-bez-maksas-nodot-koku-lapas-7935 }
   # Ķilupe refuses raw meat and branches: see the BIO bin's source.
   kinds:
-    meat_fish: { stream: residual, except: { lt_cooked: food } }
+    meat_fish: { stream: residual, except: { cooked: food } }
   items:
     twigs: green_waste
 

@@ -47,7 +47,7 @@ SE:
     kitchen_paper: { stream: food, except: { se_dyed: residual } }
     cardboard_object: residual
     pizza_box: cardboard
-    greasy_cardboard: { stream: cardboard, except: { fi_food_stuck: residual } }
+    greasy_cardboard: { stream: cardboard, except: { food_stuck: residual } }
     paper_cup: cardboard
     paper_tableware: { stream: residual, except: { packaging: cardboard } }
     drink_carton: cardboard
@@ -1394,7 +1394,7 @@ SE-2380: # Östersund
   parent: SE
   authority: { name: Östersunds kommun, url: https://ostersund.se }
   bins:
-    food: { category: food, name: Matavfall, colour: brown, note: de_lid_colour, source: https://ostersund.se/bygga-bo-klimat-och-miljo/avfall-och-atervinning/sortera-ditt-avfall/matavfall.html }
+    food: { category: food, name: Matavfall, colour: brown, note: lid_colour, source: https://ostersund.se/bygga-bo-klimat-och-miljo/avfall-och-atervinning/sortera-ditt-avfall/matavfall.html }
 
 SE-2401: # Nordmaling
   parent: se-vakin

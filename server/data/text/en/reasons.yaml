@@ -35,6 +35,7 @@ reason:
     dropoff_other: Building materials each need their own treatment, and some give off harmful dust or gas among household waste.
     hazardous: Until it has set it is strongly alkaline, so it burns skin and harms water life.
   bulky_object:
+    textiles: The textile collection here takes clean, dry rugs that fit through the opening.
     dropoff_other: It would jam a bin or the lorry's crusher. At a collection site its materials can be separated.
     general: It is made of several materials fixed together, which cannot be separated for recycling.
   cable:
@@ -120,6 +121,7 @@ reason:
   electronics:
     electrical: It holds gold, copper and other scarce metals, and any battery inside can catch fire when crushed.
   empty_aerosol:
+    general: The packaging collection here refuses spray cans, because any gas left inside can catch fire when they are pressed.
     recycling: With no gas left inside it is just a steel or aluminium can, ready to be melted down.
     hazardous: Even a can that seems empty can hold enough gas to burst into flame at the sorting plant.
     dropoff_other: Its thick steel is good scrap, but too hard for the machines that press cans.
