@@ -4,7 +4,7 @@ export const SKIP_REASONS = {
   filtered: 'left out by --where',
   malformed: 'more cells than there are columns',
   unfinished: 'the file ends before the row does',
-  unplaced: 'no coordinates',
+  unplaced: 'no coordinates that can be read',
   private: 'not open to the public',
   closed: 'not in use',
   litterBin: 'a bin for litter or refuse',

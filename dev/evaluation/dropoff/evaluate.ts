@@ -25,8 +25,8 @@ type Outcome = {
   options: string;
   usable: number;
   indexed: number;
-  /** Rows that were skipped because nothing says what they take. */
-  silent?: number;
+  /** Records that were skipped because nothing says what they take. */
+  unstated?: number;
   pins?: number;
   metresOff?: number;
   sameName?: boolean;
@@ -41,15 +41,17 @@ export async function evaluate(folder: string): Promise<void> {
   for (const row of readCsv(path.join(folder, 'INDEX.csv'), indexRowSchema)) {
     const file = path.resolve(folder, row.file);
     const plain = await check(database, file, row, []);
-    outcomes[row.file] = plain.silent
-      ? await check(database, file, row, ['--category', 'recycling'])
-      : plain;
+    outcomes[row.file] =
+      plain.verdict === 'missing'
+        ? await check(database, file, row, ['--category', 'recycling'])
+        : plain;
   }
 
   console.table(outcomes, [
     'verdict',
     'options',
     'usable',
+    'unstated',
     'indexed',
     'pins',
     'metresOff',
@@ -83,7 +85,7 @@ async function check(
       ...asked,
       verdict: point ? 'in place' : 'missing',
       usable: records - skipped.length,
-      silent: skipped.filter(({ reason }) => reason === 'silent').length,
+      unstated: skipped.filter(({ reason }) => reason === 'silent').length,
       pins: sites.length,
       metresOff: point && Math.round(haversineKm(row, point) * 1000),
       sameName: point?.name === knownName(row),

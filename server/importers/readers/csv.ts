@@ -11,6 +11,9 @@ const MAX_ROWS_ABOVE_HEADER = 30;
 const PREVIEW_CHARACTERS = 64 * 1024;
 const MAX_HEADING_LENGTH = 60;
 
+// Degrees or metres, which no header holds. A date such as 7.1.2027 is neither.
+const COORDINATE = /(?<![\d.])\d+[.,]\d{3}|(?<![\w.])\d{6,7}\b/;
+
 type Layout = { delimiter: string; headerIndex: number };
 
 /** `namedHeadings` are those that the maintainer has given in options. */
@@ -50,14 +53,14 @@ function findLayout(text: string, namedHeadings: string[]): Layout {
     });
     return data
       .map((cells, headerIndex) => ({ cells: cells.filter(tidy), headerIndex }))
-      .filter(({ cells }) => cells.length > 1)
+      .filter(({ cells }) => cells.length > 1 && !cells.some((cell) => COORDINATE.test(cell)))
       .map(({ cells, headerIndex }) => ({
         delimiter: meta.delimiter,
         headerIndex,
         known: new Set(cells.filter(isKnown)).size,
       }));
   });
-  const [best] = layouts.sort((a, b) => b.known - a.known);
+  const [best] = layouts.sort((a, b) => b.known - a.known || a.headerIndex - b.headerIndex);
   return best ?? { delimiter: '', headerIndex: 0 };
 }
 

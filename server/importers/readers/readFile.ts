@@ -1,9 +1,7 @@
-import { createReadStream, readFileSync, statSync } from 'node:fs';
+import { createReadStream, statSync } from 'node:fs';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { Region } from '@binocle/common';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
 import { ImportError } from '../ImportError.ts';
 import { skipStrays, skipUncovered } from '../misplaced.ts';
 import type { Options } from '../options.ts';
@@ -19,8 +17,7 @@ import { readOsmPbf } from './osmPbf.ts';
 import { hasOsmTags, readOsmTable } from './osmTable.ts';
 import { toOsmEntry, type OsmPlace } from './osmTags.ts';
 import { readOverpass } from './overpass.ts';
-
-const MAX_TEXT_MEGABYTES = 200;
+import { readText } from './readText.ts';
 
 const PBF_START = /^.{6}OSMHeader/s;
 
@@ -71,20 +68,6 @@ async function readStart(file: string): Promise<string> {
     throw new ImportError(`There is no file ${file}.`);
   }
   return (await buffer(createReadStream(file, { end: 31 }))).toString('latin1');
-}
-
-function readText(file: string, givenEncoding: string | undefined): string {
-  if (statSync(file).size > MAX_TEXT_MEGABYTES * 1e6) {
-    throw new ImportError(
-      `A CSV or JSON file may have ${MAX_TEXT_MEGABYTES} MB at most. Split it, or use an .osm.pbf extract.`,
-    );
-  }
-  const bytes = readFileSync(file);
-  const encoding = givenEncoding ?? String(chardet.detect(bytes));
-  if (!iconv.encodingExists(encoding)) {
-    throw new ImportError(`The encoding ${encoding} is unknown. Name another with --encoding.`);
-  }
-  return iconv.decode(bytes, encoding);
 }
 
 function fromOsm(places: OsmPlace[], options: Options, ending: Ending = 'whole'): Reading {

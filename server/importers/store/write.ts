@@ -14,7 +14,7 @@ export type Changes = { source: Omit<Source, 'id'>; saved: Listing[]; removedIds
 
 // The server tries for the write lock every 200 ms and gives up after 5 s. So the lock is held for
 // a fraction of a second, and then left free for longer than the server's interval.
-const POINTS_PER_TRANSACTION = 25_000;
+const HOLD_MS = 500;
 const PAUSE_MS = 250;
 
 /** Each transaction leaves the map whole, so an interrupted import is finished by running it again. */
@@ -25,20 +25,34 @@ export async function writeChanges(
 ): Promise<void> {
   const statements = prepareListingStatements(database);
   const sourceId = bulkLoad(database, () => saveSource(database, changes.source));
-  const work = [...changes.saved, ...changes.removedIds];
+  const work = [...changes.saved, ...changes.removedIds].reverse();
 
-  function write(change: Listing | string): void {
-    if (typeof change === 'string') statements.deleteListing(sourceId, change);
-    else statements.saveListing(sourceId, change);
-    refreshPoint(statements, typeof change === 'string' ? change : change.id);
+  function writeForAWhile(): void {
+    const deadline = performance.now() + HOLD_MS;
+    for (let change = work.pop(); change; change = work.pop()) {
+      if (typeof change === 'string') withdraw(statements, sourceId, change);
+      else save(statements, sourceId, change);
+      if (performance.now() > deadline) return;
+    }
   }
 
-  for (let done = 0; done < work.length; done += POINTS_PER_TRANSACTION) {
-    progress('Writing', done / work.length);
-    if (done > 0) await setTimeout(PAUSE_MS);
-    bulkLoad(database, () => work.slice(done, done + POINTS_PER_TRANSACTION).forEach(write));
+  const total = work.length;
+  while (work.length > 0) {
+    progress('Writing', 1 - work.length / total);
+    bulkLoad(database, writeForAWhile);
+    if (work.length > 0) await setTimeout(PAUSE_MS);
   }
   progress('Writing', 1);
+}
+
+function save(statements: ListingStatements, sourceId: number, listing: Listing): void {
+  statements.saveListing(sourceId, listing);
+  refreshPoint(statements, listing.id);
+}
+
+function withdraw(statements: ListingStatements, sourceId: number, pointId: string): void {
+  statements.deleteListing(sourceId, pointId);
+  refreshPoint(statements, pointId);
 }
 
 /** A pin stays where its first source put it, and the newest source has the first say in the rest. */

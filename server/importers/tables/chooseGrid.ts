@@ -91,7 +91,7 @@ function tryGrid(grid: Grid, isNorthingFirst: boolean, { samples, regions }: Evi
     const [lng, lat] = converter.forward<Pair>(isNorthingFirst ? [y, x] : [x, y]);
     return { lat, lng };
   };
-  const ownRegions = regions.filter(({ countryCode }) => grid.countries.includes(countryCode));
+  const ownRegions = regions.filter(({ id }) => grid.areas.some((area) => id.startsWith(area)));
   const landings = samples.map(({ pair, text }) => {
     const position = toPosition(pair);
     const regionId = Number.isFinite(position.lat + position.lng) && findRegionId(position);

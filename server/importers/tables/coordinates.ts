@@ -30,7 +30,7 @@ const PAIR_SEPARATORS = [
 
 /** Reads a coordinate as people write it: 51.94, "51,94", "5 339 334,09" or 51°56'24"N. */
 export function parseCoordinate(cell: string): number | undefined {
-  const text = cell.replace(/^'|\s/g, '').replace(/^[−–]/, '-');
+  const text = cell.replace(/^'|(?<![.,])\s/g, '').replace(/^[−–]/, '-');
   if (/[°º]|^[NSEOW]|[NSEOW]$/i.test(text)) return parseCompassDegrees(text);
 
   const digits = text.replace(/['’]/g, '');

@@ -1,4 +1,4 @@
-import { COUNTRY_CODES, type CountryCode } from '@binocle/common';
+import { COUNTRY_CODES } from '@binocle/common';
 import proj4 from 'proj4';
 import { ImportError } from '../ImportError.ts';
 
@@ -8,7 +8,8 @@ export type Grid = {
   id: string;
   name: string;
   definition: string;
-  countries: readonly CountryCode[];
+  /** The starts of the ids of the regions where it is used. */
+  areas: readonly string[];
   /** What a heading or a file's name may call it, written as in words/materials.yaml. */
   aliases?: string;
 };
@@ -37,21 +38,22 @@ const utm = (zone: number, east = 500_000): string =>
 function grid(
   code: number,
   name: string,
-  countries: readonly CountryCode[],
+  areas: readonly string[],
   definition: string,
   aliases?: string,
 ): Grid {
-  return { id: `EPSG:${code}`, name, countries, definition, aliases };
+  return { id: `EPSG:${code}`, name, areas, definition, aliases };
 }
 
+const IRELAND = ['IE', 'GB-N'];
 const SWEDISH_MERIDIANS = [12, 13.5, 15, 16.5, 18, 14.25, 15.75, 17.25, 18.75, 20.25, 21.75, 23.25];
 const FINNISH_MERIDIANS = [19, 20, 21, 22, 23, 24, 25, 26, 27, 28, 29, 30, 31];
 
 // prettier-ignore
 export const GRIDS: Grid[] = [
   grid(27700, 'British National Grid', ['GB'], mercator({ lng: -2, lat: 49, scale: 0.9996012717, east: 400_000, north: -100_000 }, OSGB36), 'bng, osgb'),
-  grid(29903, 'Irish Grid', ['IE', 'GB'], mercator({ lng: -8, lat: 53.5, scale: 1.000035, east: 200_000, north: 250_000 }, TM75), 'ig, ing, irish grid'),
-  grid(2157, 'Irish Transverse Mercator', ['IE', 'GB'], mercator({ lng: -8, lat: 53.5, scale: 0.99982, east: 600_000, north: 750_000 }), 'itm*'),
+  grid(29903, 'Irish Grid', IRELAND, mercator({ lng: -8, lat: 53.5, scale: 1.000035, east: 200_000, north: 250_000 }, TM75), 'ig, ing, irish grid'),
+  grid(2157, 'Irish Transverse Mercator', IRELAND, mercator({ lng: -8, lat: 53.5, scale: 0.99982, east: 600_000, north: 750_000 }), 'itm*'),
   grid(25832, 'UTM zone 32', ['DE', 'DK', 'AT'], utm(32), 'utm 32*'),
   grid(25833, 'UTM zone 33', ['DE', 'DK', 'AT'], utm(33), 'utm 33*'),
   grid(4647, 'UTM zone 32, zone first', ['DE'], utm(32, 32_500_000)),
@@ -101,5 +103,5 @@ export function requireGrid(crs: string): Grid {
     const advice = 'Give its PROJ definition, as in --crs "+proj=utm +zone=34 +ellps=GRS80".';
     throw new ImportError(`The grid ${crs} is unknown. ${advice}`, { cause });
   }
-  return { id, name, definition, countries: COUNTRY_CODES };
+  return { id, name, definition, areas: COUNTRY_CODES };
 }

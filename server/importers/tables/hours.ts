@@ -1,14 +1,19 @@
 import { HEADINGS, VALUES } from '../words/vocabulary.ts';
-import { cellOf, listHeadings, requireColumn, type Field, type Table } from './table.ts';
+import {
+  cellOf,
+  findColumns,
+  listHeadings,
+  requireColumn,
+  type Field,
+  type Table,
+} from './table.ts';
 
 /** Reads opening hours as the file words them. Several columns give "Monday: 9-17; Tuesday: …". */
 export function findHours(table: Table, namedHeadings: string[]): Field<string | null> {
   const columns =
     namedHeadings.length > 0
       ? namedHeadings.map((heading) => requireColumn(table, heading))
-      : table.columns.filter(
-          ({ heading }) => HEADINGS.hours.is(heading) || HEADINGS.weekday.is(heading),
-        );
+      : [...findColumns(table, HEADINGS.hours), ...findColumns(table, HEADINGS.weekday)];
   return {
     from: listHeadings(columns),
     read: (row) =>

@@ -10,6 +10,8 @@ import type { Column, Field, Table, TableContext } from './table.ts';
 
 type Candidate = Field<Pair | undefined> & { isOrdered: boolean; crs?: string };
 
+const MAX_LINE_LENGTH = 400;
+
 const GEOMETRY: Candidate = { from: 'the geometry', isOrdered: true, read: (row) => row.geometry };
 
 /** Takes the first columns whose coordinates have one clear meaning. */
@@ -66,9 +68,17 @@ function listCandidates(table: Table, { lat, lng, position }: Options): Candidat
     ...pairUp(numbers(HEADINGS.east), numbers(HEADINGS.north), true),
     ...pairUp(numbers(HEADINGS.x), numbers(HEADINGS.y), false),
     ...table.columns
-      .filter((column) => mostly(column, parsePair))
+      .filter((column) =>
+        mostly(column, HEADINGS.position.isIn(column.heading) ? parsePair : parseClearPair),
+      )
       .map((column) => inOneColumn(table, column)),
   ];
+}
+
+/** Under an unknown heading, "48,16" is likelier to be one number than a place in Austria. */
+function parseClearPair(cell: string): Pair | undefined {
+  const pair = parsePair(cell);
+  return isGeometry(cell) || !pair?.some(Number.isInteger) ? pair : undefined;
 }
 
 function inTwoColumns(first: Column, second: Column, isOrdered: boolean): Candidate {
@@ -89,9 +99,15 @@ function inOneColumn(table: Table, column: Column): Candidate {
   };
 }
 
-function noCoordinates({ columns }: Table): ImportError {
+function noCoordinates({ columns, rows }: Table): ImportError {
   return new ImportError(
-    `The file has no coordinates, and Binocle does not look up addresses. Its columns are: ${listHeadings(columns)}.\n` +
-      'If some of them are coordinates, name them with --lat and --lng, or with --position.',
+    [
+      'The file has no coordinates that can be read, and Binocle does not look up addresses.',
+      `Its columns: ${listHeadings(columns)}`,
+      `Its first row: ${rows[0]?.cells.join(', ')}`,
+      'If some columns do hold coordinates, name them with --lat and --lng, or with --position.',
+    ]
+      .map((line) => line.slice(0, MAX_LINE_LENGTH))
+      .join('\n'),
   );
 }

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import type { Region } from '@binocle/common';
 import { ImportError } from '../ImportError.ts';
 import type { Options } from '../options.ts';
@@ -22,10 +23,10 @@ const SAMPLE_SIZE = 100;
 const MISSING = /^(null|NULL|NA|N\/A|n\/a|#N\/A|NaN|nan|None|<Null>|[-–—])$/;
 
 export function tidy(cell: string): string {
-  const text = cell
+  const text = stripVTControlCharacters(cell)
     .trim()
-    .replace(/\s*\n\s*/g, '; ')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, (gap) => (gap.includes('\n') ? '; ' : ' '))
+    .trim()
     .normalize();
   return MISSING.test(text) ? '' : text;
 }

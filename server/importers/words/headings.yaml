@@ -47,7 +47,7 @@ hours: >-
 weekday: >-
   monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, fri, sat, sun,
   montag, dienstag, mittwoch, donnerstag, freitag, samstag, sonntag, mo, di, mi, do, fr, sa, so,
-  måndag, tisdag, onsdag, torsdag, fredag, lördag, söndag, tirsdag, maanantai, tiistai, keskiviikko,
+  måndag, tisdag, tirsdag, onsdag, torsdag, fredag, lördag, söndag, maanantai, tiistai, keskiviikko,
   torstai, perjantai, lauantai, sunnuntai, esmaspäev, teisipäev, kolmapäev, neljapäev, reede, laupäev,
   pühapäev, pirmdiena, otrdiena, trešdiena, ceturtdiena, piektdiena, sestdiena, svētdiena,
   pirmadienis, antradienis, trečiadienis, ketvirtadienis, penktadienis, šeštadienis, sekmadienis

@@ -3,7 +3,7 @@
 AT: &german '*strasse, *str, *gasse, *platz, *weg'
 CH: *german
 DE: *german
-DK: '*vej, *gade, *plads'
+DK: '*vej, *gade, *plads, *torv, *stræde'
 EE: tänav, tn, tee, mnt, maantee, pst, küla
 FI: '*tie, *katu, *kuja, *vägen, *gatan'
 GB: &english road, rd, street, lane, avenue, drive, way, car park, centre
