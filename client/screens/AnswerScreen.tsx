@@ -11,7 +11,7 @@ import { Notice } from '../components/base/Notice.tsx';
 import { Page, ScrollBody } from '../components/base/Page.tsx';
 import { Pending } from '../components/base/Pending.tsx';
 import { Section } from '../components/base/Section.tsx';
-import { DisputedBadge } from '../components/history/DisputedBadge.tsx';
+import { DoubtBadge } from '../components/history/DoubtBadge.tsx';
 import { Thumbnail } from '../components/history/Thumbnail.tsx';
 import { useAnnouncement } from '../hooks/useAnnouncement.ts';
 import { useDates } from '../hooks/useDates.ts';
@@ -50,7 +50,7 @@ function ScanPage({ scan, fresh }: { scan: Scan; fresh: Routes['Answer']['fresh'
       />
       <ScrollBody ref={scroller}>
         <Section>
-          {scan.disputed && <DisputedBadge />}
+          <DoubtBadge disputed={scan.disputed} unsure={isUnsure(answer)} />
           <AnswerDetails answer={answer}>
             {fresh?.isSaved === false && (
               <Notice hue="danger" picture="alert-circle-outline" text={t('answer.notSaved')} />

@@ -18,6 +18,8 @@ export function connect(database: Database): Connection {
 
   async function prepare(): Promise<void> {
     if (isPrepared) return;
+    // Without this, a deleted scan stays readable in the file.
+    await database.execAsync('PRAGMA secure_delete = ON');
     await migrate(database, MIGRATIONS);
     isPrepared = true;
   }

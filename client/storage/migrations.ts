@@ -15,9 +15,10 @@ export const MIGRATIONS = [
     category_id TEXT AS (answer ->> '$.categoryId') STORED,
     local_bin_name TEXT AS (answer ->> '$.bin.localName') STORED,
     colour_hex TEXT AS (answer ->> '$.bin.colourHex') STORED,
+    confidence REAL AS (answer ->> '$.confidence') STORED,
+    has_rule INTEGER AS (answer ->> '$.hasRule') STORED,
     reason TEXT AS (answer ->> '$.reason'),
     tips TEXT AS (answer -> '$.tips'),
-    confidence REAL AS (answer ->> '$.confidence'),
     region_id TEXT AS (answer ->> '$.regionId'),
     rules_version INTEGER AS (answer ->> '$.rulesVersion'),
     waiting_report TEXT, -- JSON: a report that the server has not yet taken

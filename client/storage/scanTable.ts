@@ -17,11 +17,13 @@ export type ScanSummary = Pick<Scan, 'id' | 'createdAt' | 'thumbnailPath' | 'dis
   categoryId: CategoryId;
   localBinName: string;
   colourHex: string | null;
+  confidence: number;
+  hasRule: boolean;
 };
 
 export type ThumbnailRow = Pick<Scan, 'thumbnailPath'>;
 
-type SummaryRow = Omit<ScanSummary, 'disputed'> & { disputed: number };
+type SummaryRow = Omit<ScanSummary, 'disputed' | 'hasRule'> & { disputed: number; hasRule: number };
 type ScanRow = Omit<Scan, 'disputed' | 'answer'> & { disputed: number; answer: string };
 
 // Scans are ordered by rowid: by time, a clock set back would make the newest the first to go.
@@ -49,11 +51,11 @@ export async function selectScans(connection: Connection, limit: number): Promis
   const rows = await connection.query<SummaryRow>(
     `SELECT id, created_at AS createdAt, thumbnail_path AS thumbnailPath, disputed,
        item_name AS itemName, category_id AS categoryId, local_bin_name AS localBinName,
-       colour_hex AS colourHex
+       colour_hex AS colourHex, confidence, has_rule AS hasRule
      FROM scans ORDER BY rowid DESC LIMIT ?`,
     [limit],
   );
-  return rows.map((row) => ({ ...row, disputed: row.disputed === 1 }));
+  return rows.map((row) => ({ ...row, disputed: row.disputed === 1, hasRule: row.hasRule === 1 }));
 }
 
 export async function selectScan(connection: Connection, id: string): Promise<Scan> {

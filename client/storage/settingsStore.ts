@@ -8,7 +8,7 @@ import {
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { Device } from '../device/types.ts';
+import type { Device, SettingsStorage } from '../device/types.ts';
 
 export const SETTINGS_KEY = 'settings';
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
@@ -35,7 +35,7 @@ export function createSettingsStore(device: Device): SettingsStore {
   const store = createStore<Settings>()(
     persist(() => firstSettings(device), {
       name: SETTINGS_KEY,
-      storage: createJSONStorage(() => device.settingsStorage),
+      storage: createJSONStorage(() => outlastingFullDisk(device.settingsStorage)),
       merge: (saved, first) =>
         settingsSchema.catch(first).parse({ ...first, ...(saved as object) }),
     }),
@@ -68,6 +68,19 @@ export function withRegion(settings: Settings, region: Region, source: RegionSou
     regionSource: source,
     region,
     earlierRegions: used.filter(({ id }) => id !== region.id),
+  };
+}
+
+function outlastingFullDisk(storage: SettingsStorage): SettingsStorage {
+  return {
+    ...storage,
+    setItem(key, value) {
+      try {
+        storage.setItem(key, value);
+      } catch {
+        // A full phone must still open the app. The next change saves all the settings again.
+      }
+    },
   };
 }
 

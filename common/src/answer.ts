@@ -77,7 +77,7 @@ export function answerForReply(
   };
 }
 
-export function isUnsure(answer: Answer): boolean {
+export function isUnsure(answer: Pick<Answer, 'hasRule' | 'confidence'>): boolean {
   return !answer.hasRule || answer.confidence < SURE_CONFIDENCE;
 }
 

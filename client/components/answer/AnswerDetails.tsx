@@ -21,9 +21,9 @@ export function AnswerDetails({ answer, children }: Props): ReactNode {
       <BinHero bin={bin} categoryId={answer.categoryId} regionName={answer.regionName} />
       <BinCaveats bin={bin} exceptions={answer.exceptions} />
       {children}
+      <Provenance bin={bin} authority={answer.authority} />
       <WhyCard reason={answer.reason} />
       <TipsCard tips={answer.tips} />
-      <Provenance bin={bin} authority={answer.authority} />
     </Section>
   );
 }

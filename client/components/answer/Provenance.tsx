@@ -32,6 +32,6 @@ export function Provenance({ bin, authority }: Pick<Answer, 'bin' | 'authority'>
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingTop: 4 },
+  line: { flexDirection: 'row', gap: 12, paddingHorizontal: 16 },
   words: { flex: 1 },
 });

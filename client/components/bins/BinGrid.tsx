@@ -1,27 +1,26 @@
 import type { Bin } from '@binocle/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { cardSurface, TYPE } from '../../constants/theme.ts';
+import { View } from 'react-native';
+import { cardSurface, GUTTER, TYPE } from '../../constants/theme.ts';
+import { useFittingFontSize } from '../../hooks/useFittingFontSize.ts';
 import { themedStyles } from '../../hooks/useTheme.ts';
-import { longestWordEms } from '../../utils/longestWordEms.ts';
 import { Picture } from '../base/Icons.tsx';
 import { Text } from '../base/Text.tsx';
 import { Touchable } from '../base/Touchable.tsx';
 import { BinTile } from './BinTile.tsx';
 
-const PADDING = 12;
+const SPACE = 12;
+const INSET = 2 * GUTTER + 5 * SPACE;
 
 type Props = { bins: Bin[]; chosenId: string | undefined; onPress: (bin: Bin) => void };
 
-/** Two columns of bins. One whose name has a word too long for a column takes a whole row. */
+/** Two columns of bins, or one where a name would break in the middle of a word. */
 export function BinGrid({ bins, chosenId, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
-
-  const widthFor = ({ localName }: Bin): number =>
-    longestWordEms(localName) * TYPE.label.fontSize * fontScale + 2 * PADDING;
+  const names = bins.map(({ localName }) => localName).join(' ');
+  const fitsTwice = useFittingFontSize(names, INSET) >= 2 * TYPE.label.fontSize;
 
   return (
     <View role="radiogroup" style={styles.grid}>
@@ -31,16 +30,24 @@ export function BinGrid({ bins, chosenId, onPress }: Props): ReactNode {
           role="radio"
           aria-checked={bin.id === chosenId}
           onPress={() => onPress(bin)}
-          style={[styles.cell, { flexBasis: widthFor(bin) }, bin.id === chosenId && styles.chosen]}
+          style={[
+            styles.cell,
+            fitsTwice ? styles.half : styles.whole,
+            bin.id === chosenId && styles.chosen,
+          ]}
         >
-          <View style={styles.top}>
-            <BinTile bin={bin} />
-            {bin.id === chosenId && <Picture name="checkmark-circle" size={24} colour="action" />}
+          <BinTile bin={bin} />
+          <View style={styles.words}>
+            <Text variant="label">{bin.localName}</Text>
+            <Text variant="caption" colour="inkSoft">
+              {t(`category.${bin.categoryId}`)}
+            </Text>
           </View>
-          <Text variant="label">{bin.localName}</Text>
-          <Text variant="caption" colour="inkSoft">
-            {t(`category.${bin.categoryId}`)}
-          </Text>
+          {bin.id === chosenId && (
+            <View style={fitsTwice ? styles.tickInCorner : styles.tickAtEnd}>
+              <Picture name="checkmark-circle" size={24} colour="action" />
+            </View>
+          )}
         </Touchable>
       ))}
     </View>
@@ -48,8 +55,12 @@ export function BinGrid({ bins, chosenId, onPress }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  cell: { ...cardSurface(theme), flexGrow: 1, minWidth: '45%', maxWidth: '100%', padding: PADDING },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE },
+  cell: { ...cardSurface(theme), padding: SPACE },
+  half: { width: '48.3%', gap: 8 },
+  whole: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE },
   chosen: { borderColor: theme.colours.action, backgroundColor: theme.colours.actionWash },
-  top: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: 8 },
+  words: { flexShrink: 1 },
+  tickInCorner: { position: 'absolute', top: SPACE, right: SPACE },
+  tickAtEnd: { marginLeft: 'auto' },
 }));

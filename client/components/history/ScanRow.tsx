@@ -1,3 +1,4 @@
+import { isUnsure } from '@binocle/common';
 import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import { cardSurface } from '../../constants/theme.ts';
@@ -7,7 +8,7 @@ import type { ScanSummary } from '../../storage/scanTable.ts';
 import { Text } from '../base/Text.tsx';
 import { Touchable } from '../base/Touchable.tsx';
 import { BinBadge } from '../bins/BinBadge.tsx';
-import { DisputedBadge } from './DisputedBadge.tsx';
+import { DoubtBadge } from './DoubtBadge.tsx';
 import { Thumbnail } from './Thumbnail.tsx';
 
 type Props = AccessibilityProps & { scan: ScanSummary; when: string };
@@ -35,7 +36,7 @@ export function ScanRow({ scan, when, ...props }: Props): ReactNode {
         </View>
         <View style={styles.badges}>
           <BinBadge bin={{ ...scan, localName: scan.localBinName }} />
-          {scan.disputed && <DisputedBadge />}
+          <DoubtBadge disputed={scan.disputed} unsure={isUnsure(scan)} />
         </View>
       </View>
     </Touchable>
