@@ -28,3 +28,9 @@ for (const name of [
   Reflect.deleteProperty(Intl, name);
 }
 Reflect.deleteProperty(Array.prototype, 'toSorted');
+
+// The stack navigator sets off this one warning on import. Every other warning still shows.
+const { warn } = console;
+console.warn = (...parts) => {
+  if (!String(parts[0]).startsWith('InteractionManager has been deprecated')) warn(...parts);
+};
