@@ -73,7 +73,8 @@ export function withRegion(settings: Settings, region: Region, source: RegionSou
 
 function outlastingFullDisk(storage: SettingsStorage): SettingsStorage {
   return {
-    ...storage,
+    getItem: (key) => storage.getItem(key),
+    removeItem: (key) => storage.removeItem(key),
     setItem(key, value) {
       try {
         storage.setItem(key, value);
