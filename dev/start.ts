@@ -1,12 +1,10 @@
 import { once } from 'node:events';
-import path from 'node:path';
 import { printBanner } from './launcher/banner.ts';
 import { findLanAddress } from './launcher/lanAddress.ts';
 import { startMetro } from './launcher/metro.ts';
 import { requireFreePorts } from './launcher/ports.ts';
-import { startService } from './launcher/service.ts';
+import { startServer } from './launcher/server.ts';
 import { startPreview } from './preview/previewServer.ts';
-import { DEV_DIR, ROOT_DIR } from './support/paths.ts';
 
 // `npm run dev`: the server, Metro and the browser preview.
 
@@ -17,15 +15,7 @@ const ports = await requireFreePorts(process.env).catch((error: Error) => {
 const serverUrl = `http://127.0.0.1:${ports.server}`;
 const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME || findLanAddress();
 
-const dataDir = path.resolve(process.env.DATA_DIR || path.join(DEV_DIR, '.data'));
-
-const server = startService({
-  name: 'server',
-  cwd: ROOT_DIR,
-  nodeArgs: ['--import', 'tsx', 'server/main.ts'],
-  env: { ...process.env, PORT: String(ports.server), DATA_DIR: dataDir },
-  readyLine: /listening on port/,
-});
+const server = startServer(ports.server);
 const metro = startMetro({
   port: ports.metro,
   lanAddress,
