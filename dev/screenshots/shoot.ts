@@ -9,7 +9,6 @@ import type { Scene } from './scene.ts';
 import { createStage } from './stage.ts';
 
 const BERLIN = 'DE-11000';
-const STEP_TIMEOUT_MS = 20_000;
 const ANIMATION_MS = 400;
 
 export type Studio = { browser: Browser; backend: Backend; previewUrl: string; options: Options };
@@ -21,7 +20,6 @@ export async function shoot(studio: Studio, scene: Scene, setup: PhoneSetup): Pr
   const regionId = scene.regionId ?? BERLIN;
 
   const page = await openPhone(browser, setup, scene);
-  page.setDefaultTimeout(STEP_TIMEOUT_MS);
   page.on('pageerror', (error) => console.warn(`${scene.name}: the app threw ${error.stack}`));
 
   async function savePicture(ending: string): Promise<string> {
