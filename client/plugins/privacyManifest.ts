@@ -13,6 +13,7 @@ const SENT_DATA = [
   { type: 'PhotosorVideos', linked: false },
   { type: 'SearchHistory', linked: false },
   { type: 'PreciseLocation', linked: false },
+  { type: 'CoarseLocation', linked: true },
   { type: 'DeviceID', linked: true },
   { type: 'OtherUserContent', linked: true },
 ];
