@@ -4,14 +4,16 @@ import type { Grammar } from './types.ts';
 const dropEndings = (word: string): string =>
   word
     .replace(/(...)[tn]$/, '$1')
-    .replace(/(..[aeiouy])(ssa|sta|lla|lle|lta|ja)$/, '$1')
-    .replace(/(..ko)ita$/, '$1')
-    .replace(/(...)(et|[aeio]i)ta$/, '$1');
+    .replace(/(..[aeiouy])(ssa|sta|lla|lle|lta)$/, '$1')
+    .replace(/(..[eouy])ja$/, '$1')
+    .replace(/(..(?:k[ao]|ppa))ita$/, '$1')
+    .replace(/(...)(et|[eio]i)ta$/, '$1');
 
 /** The parts that change when an ending is added: pakkaus, pakkaukset; puhelin, puhelimet. */
 const dropChangingPart = (word: string): string =>
   word
-    .replace(/(..[aeiouy])(s|kse|ksia?)$/, '$1')
+    .replace(/(..[eiouy])ks(e|ia?)$/, '$1')
+    .replace(/(..[aeiouy])s$/, '$1')
     .replace(/(...i)(me|mia?|nta)$/, '$1')
     .replace(/(...[aeiouy])ne$/, '$1s');
 
