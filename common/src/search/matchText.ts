@@ -1,8 +1,9 @@
 import type { ItemProbabilities } from '../contracts/identification.ts';
 import type { Language } from '../contracts/language.ts';
 import type { Catalogue } from './catalogue.ts';
+import { sum } from './guesses.ts';
 import type { Lexicon } from './lexicon.ts';
-import { readDescription, sum } from './reading.ts';
+import { readDescription } from './reading.ts';
 import { FIT_EXPONENT, LANGUAGE_WEIGHT, LEAST_FIT, MOST_CERTAIN } from './weights.ts';
 
 export type TextIndex = { catalogue: Catalogue; lexicons: Lexicon[] };

@@ -4,34 +4,48 @@ import { CERTAINTY } from './weights.ts';
 import { describesItem, type Word } from './words.ts';
 
 const LONGEST_TERM = 5;
-const MOST_WORDS_PAIRED = 6;
 const SHORTEST_SHARED_PART = 4;
 
 /** Some of a description's words, and the terms that they match. */
 export type Mention = { words: Word[]; terms: Term[]; certainty: number };
 
 /** Every term in the description, but for those that are only part of a longer one. */
-export function findMentions(words: Word[], lexicon: Lexicon): Mention[] {
-  const mentions = phrasesOf(words).flatMap((phrase) => {
-    const terms = findClosestTerms(
-      phrase.map(({ text }) => text),
-      lexicon,
-    );
-    const certainty = Math.min(...phrase.map((word) => word.certainty));
-    return terms.length > 0 ? [{ words: phrase, terms, certainty }] : [];
-  });
+export function findMentions(words: Word[], head: Word, lexicon: Lexicon): Mention[] {
+  const inOrder = keepLongest(runsOf(words).map((run) => toMention(run, lexicon)));
 
-  const longestFirst = mentions.sort((a, b) => b.words.length - a.words.length);
-  const whole = longestFirst.filter(
-    (mention, at) =>
-      !longestFirst
-        .slice(0, at)
-        .some((longer) => mention.words.every((word) => longer.words.includes(word))),
+  // "Jar with a lid" is no "jar lid": a term made of scattered words must end in the head.
+  const { stem } = lexicon.grammar;
+  const scattered = scatteredPhrasesOf(words, head)
+    .map((phrase) => toMention(phrase, lexicon))
+    .filter(({ terms }) => terms.some(({ spelling }) => stem(spelling).endsWith(stem(head.text))));
+
+  // In "bottle of bleach" the bleach still counts, though "bleach bottle" is a term.
+  const afterHead = inOrder.filter((mention) =>
+    mention.words.every((word) => words.indexOf(word) > words.indexOf(head)),
   );
+  const mentions = [...new Set([...keepLongest([...inOrder, ...scattered]), ...afterHead])];
+
   const unmatched = words.filter(
-    (word) => !word.meaning && !whole.some((mention) => mention.words.includes(word)),
+    (word) => !word.meaning && !mentions.some((mention) => mention.words.includes(word)),
   );
-  return [...whole, ...unmatched.flatMap((word) => guessByLikeness(word, lexicon) ?? [])];
+  return [...mentions, ...unmatched.flatMap((word) => guessByLikeness(word, lexicon) ?? [])];
+}
+
+function toMention(words: Word[], lexicon: Lexicon): Mention {
+  const texts = words.map(({ text }) => text);
+  const certainty = Math.min(...words.map((word) => word.certainty));
+  return { words, terms: findClosestTerms(texts, lexicon), certainty };
+}
+
+function keepLongest(mentions: Mention[]): Mention[] {
+  const isWithin = (part: Mention, whole: Mention): boolean =>
+    part.words.every((word) => whole.words.includes(word));
+  return mentions
+    .filter(({ terms }) => terms.length > 0)
+    .sort((a, b) => b.words.length - a.words.length)
+    .filter(
+      (mention, at, sorted) => !sorted.slice(0, at).some((longer) => isWithin(mention, longer)),
+    );
 }
 
 /** Of terms with the same stem, "glasses" means the one that is spelt most like it. */
@@ -40,23 +54,20 @@ export function findClosestTerms(words: string[], lexicon: Lexicon): Term[] {
   return keepBest(lexicon.findTerms(words), (term) => -distance(spelling, term.spelling));
 }
 
-/** Runs of words, and pairs in any order: "bottle of wine" holds "wine bottle". */
-function phrasesOf(words: Word[]): Word[][] {
-  const runs = words
+function runsOf(words: Word[]): Word[][] {
+  return words
     .flatMap((_, start) =>
       words
         .slice(start, start + LONGEST_TERM)
         .map((_, extra) => words.slice(start, start + extra + 1)),
     )
     .filter((run) => run.some(describesItem) && run.every(({ text }) => text));
+}
 
-  const content = words
-    .filter((word) => word.text && describesItem(word))
-    .slice(0, MOST_WORDS_PAIRED);
-  const pairs = content.flatMap((first) =>
-    content.filter((second) => second !== first).map((second) => [first, second]),
-  );
-  return content.length > 2 ? [...runs, ...pairs, content] : [...runs, ...pairs];
+/** The head after each other word, and after them all: "bottle of wine" holds "wine bottle". */
+function scatteredPhrasesOf(words: Word[], head: Word): Word[][] {
+  const others = words.filter((word) => word !== head && word.text && describesItem(word));
+  return [...others.map((word) => [word, head]), [...others, head]];
 }
 
 /** An unknown "Schweißgerät" is probably like the other things that end in "gerät". */

@@ -1,44 +1,46 @@
-import type { Catalogue, CatalogueItem } from './catalogue.ts';
+import type { Catalogue } from './catalogue.ts';
 import { foldWords } from './fold.ts';
+import { guessItems, isHarmful, itemsOf, sum, type Guess } from './guesses.ts';
 import type { Lexicon } from './lexicon.ts';
 import { findClosestTerms, findMentions, type Mention } from './mentions.ts';
-import { applyStates, applySubstances, isHarmful } from './qualify.ts';
-import { MOST_CERTAIN_WHEN_AMBIGUOUS, RANK_FACTOR, WEIGHT } from './weights.ts';
-import { describesItem, readWords, type Word } from './words.ts';
-
-export type Guess = { item: CatalogueItem; probability: number };
+import { findHead, qualifiersOf } from './phrases.ts';
+import { CERTAINTY, WEIGHT } from './weights.ts';
+import { readWords, type Word } from './words.ts';
 
 /** A description as one language understands it. `fit` is the share of it that was understood. */
 export type Reading = { guesses: Guess[]; fit: number };
 
-export const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+const NONSENSE: Reading = { guesses: [], fit: 0 };
 
 export function readDescription(text: string, lexicon: Lexicon, catalogue: Catalogue): Reading {
   const terms = findClosestTerms(foldWords(text).split(' '), lexicon);
   if (terms.length > 0)
-    return { guesses: guessItems({ words: [], terms, certainty: 1 }, [], catalogue), fit: 1 };
+    return { guesses: guessItems({ words: [], terms, certainty: 1 }, catalogue), fit: 1 };
 
   const words = readWords(text, lexicon);
   const head = findHead(words, lexicon);
-  if (!head) return { guesses: [], fit: 0 };
+  if (!head) return NONSENSE;
 
-  // In "glass jar" the glass is only a substance, though it is a term too.
-  const mentions = findMentions(words, lexicon).filter((mention) =>
-    mention.words.some((word) => word === head || !word.meaning),
-  );
-  const weighed = mentions.map((mention) => {
-    const isHead = mention.words.includes(head);
-    const guesses = guessItems(mention, isHead ? qualifiersOf(head, words) : [], catalogue);
-    const detailWeight = guesses.some(({ item }) => isHarmful(item))
-      ? WEIGHT.harmfulDetail
-      : WEIGHT.detail;
-    return { guesses, weight: (isHead ? WEIGHT.head : detailWeight) * mention.certainty ** 2 };
-  });
-
+  const mentions = dropMereQualifiers(findMentions(words, head, lexicon), head);
   const certaintyOf = (word: Word): number =>
     mentions.find((mention) => mention.words.includes(word))?.certainty ??
     (word.meaning ? word.certainty : 0);
   const unknownWords = words.filter((word) => certaintyOf(word) === 0);
+  if (unknownWords.length > 0 && mentions.every(isDoubtful)) return NONSENSE;
+
+  const details = mentions.filter((mention) => !mention.words.includes(head));
+  const surroundings = {
+    qualifiers: qualifiersOf(head, words),
+    items: details.flatMap((detail) => itemsOf(detail, catalogue)),
+  };
+  const weighed = mentions.map((mention) => {
+    const isDetail = details.includes(mention);
+    const guesses = guessItems(mention, catalogue, isDetail ? undefined : surroundings);
+    const detailWeight = guesses.some(({ item }) => isHarmful(item))
+      ? WEIGHT.harmfulDetail
+      : WEIGHT.detail;
+    return { guesses, weight: (isDetail ? detailWeight : WEIGHT.head) * mention.certainty ** 2 };
+  });
   const totalWeight =
     sum(weighed.map(({ weight }) => weight)) + unknownWords.length * WEIGHT.unknownWord;
 
@@ -55,55 +57,12 @@ export function readDescription(text: string, lexicon: Lexicon, catalogue: Catal
   };
 }
 
-/** All 8 languages put the thing itself last, before any link: "big shoe BOX with a lid". */
-function findHead(words: Word[], lexicon: Lexicon): Word | undefined {
-  const canBeHead = (word: Word): boolean =>
-    !word.meaning || (describesItem(word) && lexicon.findTerms([word.text]).length > 0);
-  const [phrase = []] = splitAtLinks(words).filter((each) => each.some(canBeHead));
-  return phrase.findLast(canBeHead);
-}
+const isDoubtful = ({ certainty }: Mention): boolean => certainty <= CERTAINTY.doubtfulTypo;
 
-/** The head's own phrase, and those with no noun of their own: in "jar with a metal lid", not the metal. */
-function qualifiersOf(head: Word, words: Word[]): Word[] {
-  return splitAtLinks(words).flatMap((phrase) => {
-    const isAboutHead = phrase.includes(head) || phrase.every(({ meaning }) => meaning);
-    return isAboutHead ? phrase : phrase.filter(({ meaning }) => meaning?.role === 'state');
-  });
-}
-
-function splitAtLinks(words: Word[]): Word[][] {
-  const phrases: Word[][] = [[]];
-  for (const word of words) {
-    if (word.meaning?.role === 'link') phrases.push([]);
-    else phrases.at(-1)?.push(word);
-  }
-  return phrases;
-}
-
-function guessItems(mention: Mention, qualifiers: Word[], catalogue: Catalogue): Guess[] {
-  const meanings = qualifiers
-    .filter((word) => !mention.words.includes(word))
-    .map(({ meaning }) => meaning);
-  const substances = meanings.flatMap((meaning) =>
-    meaning?.role === 'substance' ? meaning.substance : [],
+/** In "glass jar" the glass is only a substance. In "glass thingummy" it is all that is known. */
+function dropMereQualifiers(mentions: Mention[], head: Word): Mention[] {
+  const ofThings = mentions.filter((mention) =>
+    mention.words.some((word) => word === head || !word.meaning),
   );
-  const states = meanings.flatMap((meaning) => (meaning?.role === 'state' ? meaning.state : []));
-
-  const named = mention.terms.flatMap(({ itemKey }) => catalogue.get(itemKey) ?? []);
-  const items = [
-    ...new Set(
-      applySubstances(named, substances, catalogue).map((item) =>
-        applyStates(item, states, catalogue),
-      ),
-    ),
-  ];
-
-  const isAmbiguous =
-    substances.length === 0 && mention.terms.some(({ broad }) => broad) && items.length > 1;
-  const certainty = Math.min(mention.certainty, isAmbiguous ? MOST_CERTAIN_WHEN_AMBIGUOUS : 1);
-  const totalPrior = sum(items.map(({ rank }) => RANK_FACTOR ** rank));
-  return items.map((item) => ({
-    item,
-    probability: (certainty * RANK_FACTOR ** item.rank) / totalPrior,
-  }));
+  return ofThings.every(isDoubtful) ? mentions : ofThings;
 }

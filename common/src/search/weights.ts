@@ -31,6 +31,12 @@ export const MOST_CERTAIN_WHEN_AMBIGUOUS = 0.58;
 /** Each step of rank makes an item this much less likely to be the one that is meant. */
 export const RANK_FACTOR = 0.5;
 
+/** How much likelier a word's item is when it goes with another item in the description. */
+export const CONTEXT_FACTOR = 4;
+
+/** How often a named substance decides the bin, by what the item is usually made of. */
+export const LAST_RESORT_SHARE = { otherSubstance: 0.85, mixedSubstances: 0.45 };
+
 /** Weights of the interface's language, the region's and any other, when they fit equally well. */
 export const LANGUAGE_WEIGHT = { interface: 1, region: 0.15, other: 0.02 };
 

@@ -33,11 +33,27 @@ export function readWords(text: string, lexicon: Lexicon): Word[] {
     ];
   });
 
-  const firstNoun = words.findIndex(describesItem);
-  const destination = words.findIndex(
-    (word, at) => at > firstNoun && word.meaning?.role === 'destination',
-  );
-  return destination === -1 ? words : words.slice(0, destination);
+  return dropDestination(words, lexicon);
+}
+
+/** Cuts "foil GO IN the paper bin" short. With no item before it, "general waste" is the item. */
+function dropDestination(words: Word[], lexicon: Lexicon): Word[] {
+  const start = words.findIndex(({ meaning }) => meaning?.role === 'destination');
+  if (start === -1) return words;
+
+  const before = words.slice(0, start);
+  const end = words.findIndex(({ meaning }, at) => at > start && meaning?.role !== 'destination');
+  const phrase = words.slice(start, end);
+  const isTerm = lexicon.findTerms(phrase.map(({ text }) => text)).length > 0;
+  const namesItem = (word: Word): boolean =>
+    isTerm ? !word.meaning && lexicon.knows(word.text) : describesItem(word);
+  if (before.some(namesItem)) return before;
+
+  const reread = phrase.map((word): Word => ({
+    ...word,
+    meaning: isTerm ? undefined : { role: 'filler' },
+  }));
+  return dropDestination([...before, ...reread, ...words.slice(end)], lexicon);
 }
 
 /** The longest phrase wins: "half empty" before "empty". */

@@ -24,7 +24,8 @@ export const en: Grammar = {
     green, yellow, black, white, brown, grey, pink, purple, clear, coloured`,
   links: `of, for, from, with, in, inside, on, containing, and, or, such as, like, including`,
   destinations: `go in, goes in, go into, go with, belong in, into the, in the recycling,
-    in recycling, in the bin`,
+    in recycling, in the bin, general waste, food waste, garden waste, hazardous waste,
+    bottle bank, recycling bin, black bin, green bin, blue bin, brown bin, food bin`,
   negations: 'not, no, non, without, isnt, arent, except, excluding',
   substances: {
     plastic: 'plastic, acrylic, polythene, polypropylene, hdpe, perspex, melamine',
@@ -44,7 +45,7 @@ export const en: Grammar = {
   states: {
     powered: `electric, electrical, electronic, battery, battery powered, battery operated,
     powered, rechargeable, cordless, wireless, digital, smart, usb, led, bluetooth,
-    solar, light up, flashing, talking, heated, motorised, remote control,
+    solar, light up, flashing, talking, talks, plays music, singing, heated, motorised, remote control,
     remote controlled, plug in, with lights`,
     not_empty: `full, half full, half empty, nearly empty, almost empty, partly empty, half used,
     part used, leftover, left, unopened, unused, residue, contents`,
