@@ -31,7 +31,7 @@ export async function createBrowserDevice(): Promise<Device> {
     network,
     links,
     share: (text) => showSystemSheet('A phone opens its share sheet with:', text),
-    haptic: (kind) => console.debug(`A phone plays the "${kind}" haptic.`),
+    haptic: () => {},
     MapView: null,
   };
 }
