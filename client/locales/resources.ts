@@ -2,9 +2,10 @@ import type { Language } from '@binocle/common';
 import de from './de/app.json';
 import en from './en/app.json';
 import fi from './fi/app.json';
+import lt from './lt/app.json';
 import sv from './sv/app.json';
 
 export type Strings = typeof en;
 
 /** To add a language, import its file and name it here. */
-export const STRINGS: Partial<Record<Language, Strings>> = { de, en, fi, sv };
+export const STRINGS: Partial<Record<Language, Strings>> = { de, en, fi, lt, sv };
