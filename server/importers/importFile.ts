@@ -1,11 +1,11 @@
 import path from 'node:path';
 import type { Region } from '@binocle/common';
 import type { Database } from '../database/connect.ts';
+import { findRegionId } from '../geography/locate.ts';
 import { listRegions } from '../models/regionModel.ts';
 import { countEach } from './countEach.ts';
 import { ImportError } from './ImportError.ts';
 import { mergeSites } from './mergeSites.ts';
-import { findRoughRegionId } from './misplaced.ts';
 import type { Options } from './options.ts';
 import type { Progress } from './progress.ts';
 import { readFile } from './readers/readFile.ts';
@@ -15,6 +15,7 @@ import type { Site } from './site.ts';
 import type { Origin } from './store/chooseSource.ts';
 import { planImport, type Plan } from './store/plan.ts';
 import { writeChanges } from './store/write.ts';
+import { sample } from './tables/table.ts';
 
 // Sites close a few at a time. When more are missing, the file is likelier to be incomplete.
 const MAX_SHARE_REMOVED = 0.2;
@@ -79,10 +80,12 @@ function removalLimit({ changed, unchanged, missingIds }: Plan, ending: Ending):
   return Math.max(1, listedBefore * MAX_SHARE_REMOVED);
 }
 
-/** Where the sites lie, the region with the most first. */
+/** Where a sample of the sites lie, the region with the most first. */
 function listRegionNames(sites: Site[], regions: Region[]): string[] {
   const names = new Map(
     regions.map(({ id, name, countryCode }) => [id, `${name} (${countryCode})`]),
   );
-  return [...countEach(sites.map(findRoughRegionId)).keys()].flatMap((id) => names.get(id) ?? []);
+  return [...countEach(sample(sites).flatMap((site) => findRegionId(site) ?? [])).keys()].flatMap(
+    (id) => names.get(id) ?? [],
+  );
 }

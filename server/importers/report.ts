@@ -42,7 +42,7 @@ export function describeSkipped(skipped: Skipped[]): string[] {
 }
 
 export function describeReport(report: Report): string {
-  const { understood, sites, records, skipped } = report;
+  const { understood, regionNames, sites, records, skipped } = report;
   const merged = records - skipped.length - sites.length;
   const example = sites.find(({ name }) => /[^ -~]/.test(name)) ?? sites[0];
   return [
@@ -50,7 +50,11 @@ export function describeReport(report: Report): string {
     ...Object.entries(understood).map(([title, from]) =>
       line(title, from ? `from ${from}` : 'none'),
     ),
-    line('Where', listSome(report.regionNames)),
+    line(
+      'Where',
+      regionNames.slice(0, MAX_EXAMPLES).join(', ') +
+        (regionNames.length > MAX_EXAMPLES ? ' and others' : ''),
+    ),
     line('Example', `${example?.name || 'No name'}, at ${example?.lat}, ${example?.lng}`),
     line('Categories', listCounts(countEach(sites.flatMap(({ categories }) => categories)))),
     '',

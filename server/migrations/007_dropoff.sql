@@ -33,8 +33,11 @@ CREATE TABLE imported_dropoff_points (
   listed INTEGER NOT NULL
 ) STRICT;
 
-CREATE INDEX imported_dropoff_points_by_position
-ON imported_dropoff_points (lat, lng, listed, categories, id);
+-- By bands of latitude about a kilometre high, then from west to east. It holds every column, so a
+-- search reads a short run of each band and never the table.
+CREATE INDEX imported_dropoff_points_by_band ON imported_dropoff_points (
+  CAST(lat * 100 AS INTEGER), lng, lat, categories, listed, id, name, materials, opening_hours, credit
+);
 
 CREATE TABLE dropoff_listings (
   point_id TEXT NOT NULL REFERENCES imported_dropoff_points (id) DEFERRABLE INITIALLY DEFERRED,
@@ -67,13 +70,9 @@ CREATE TABLE dropoff_overrides (
 
 CREATE INDEX dropoff_overrides_by_position ON dropoff_overrides (lat, lng);
 
--- Three parts, so that each is searched by an index: untouched points, points edited in place, and
--- points that were added or moved.
-CREATE VIEW dropoff_points AS
-SELECT id, name, lat, lng, categories, materials, opening_hours, credit, 'curated' AS source
-FROM imported_dropoff_points
-WHERE listed AND id NOT IN (SELECT id FROM dropoff_overrides)
-UNION ALL
+-- Points that are edited in place, then those that are added or moved.
+CREATE VIEW edited_dropoff_points
+  (id, name, lat, lng, categories, materials, opening_hours, credit, source) AS
 SELECT id, coalesce(edit.name, imported.name), imported.lat, imported.lng,
   coalesce(edit.categories, imported.categories),
   coalesce(edit.materials, imported.materials),
@@ -91,6 +90,14 @@ SELECT id, coalesce(edit.name, imported.name, ''), edit.lat, edit.lng,
   source
 FROM dropoff_overrides AS edit LEFT JOIN imported_dropoff_points AS imported USING (id)
 WHERE NOT removed AND edit.lat IS NOT NULL;
+
+CREATE VIEW unedited_dropoff_points AS
+SELECT id, name, lat, lng, categories, materials, opening_hours, credit, 'curated' AS source
+FROM imported_dropoff_points
+WHERE listed AND id NOT IN (SELECT id FROM dropoff_overrides);
+
+CREATE VIEW dropoff_points AS
+SELECT * FROM unedited_dropoff_points UNION ALL SELECT * FROM edited_dropoff_points;
 
 -- A console starts with foreign keys off, so every override is passed through this view's trigger.
 CREATE VIEW dropoff_edits (id, lat, categories, materials) AS SELECT NULL, NULL, NULL, NULL WHERE false;

@@ -8,25 +8,38 @@ import type { Database } from '../database/connect.ts';
 import { boxAround, KM_PER_DEGREE, kmPerDegreeEast } from '../utils/boxAround.ts';
 import { toPoint, type PointRow } from './dropOffRow.ts';
 
-// In a city the nearest points lie well inside the radius, so smaller circles are tried first.
-const TRIAL_RADII_KM = [3, 10];
+// The bands are those of the index imported_dropoff_points_by_band.
+const BANDS_PER_DEGREE = 100;
 
-// SQL narrows the search on a flat map, which within the largest radius errs by less than this.
+// SQL narrows the search on a flat map, so it reaches a little further and haversine decides.
 const FLAT_MAP_MARGIN = 1.01;
+const CANDIDATES = Math.round(MAX_DROPOFF_POINTS * 1.03);
 
-const FLAT_KM = `sqrt(
-  (lat - @lat) * (lat - @lat) * @kmNorth * @kmNorth + (lng - @lng) * (lng - @lng) * @kmEast * @kmEast
-)`;
+const FIRST_REACH_KM = 2;
+const POINTS_TO_AIM_AT = MAX_DROPOFF_POINTS * 1.3;
 
-const IN_CIRCLE = `lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east
-  AND instr(categories, @category) AND source = 'curated' AND ${FLAT_KM} <= @radiusKm`;
+const SQUARED_KM = `(lat - @lat) * (lat - @lat) * (@kmNorth * @kmNorth)
+  + (lng - @lng) * (lng - @lng) * (@kmEast * @kmEast)`;
+
+const IN_CIRCLE = `lng BETWEEN @west AND @east AND instr(categories, @category)
+  AND ${SQUARED_KM} <= @radiusKm * @radiusKm`;
+
+const UNEDITED = `unedited_dropoff_points
+  WHERE CAST(lat * ${BANDS_PER_DEGREE} AS INTEGER) IN (SELECT value FROM json_each(@bands))
+    AND ${IN_CIRCLE}`;
+
+const EDITED = `edited_dropoff_points
+  WHERE source = 'curated' AND lat BETWEEN @south AND @north AND ${IN_CIRCLE}`;
+
+const COLUMNS = `id, name, lat, lng, categories, materials, opening_hours, credit,
+  ${SQUARED_KM} AS squared_km`;
 
 /** The curated points within the radius, nearest first, up to the limit of a reply. */
 export function listNearestPoints(database: Database, query: DropOffQuery): DropOffPoint[] {
   return database
     .prepare<[object], PointRow>(
-      `SELECT id, name, lat, lng, categories, materials, opening_hours, credit
-       FROM dropoff_points WHERE ${IN_CIRCLE}`,
+      `SELECT ${COLUMNS} FROM ${UNEDITED} UNION ALL SELECT ${COLUMNS} FROM ${EDITED}
+       ORDER BY squared_km LIMIT ${CANDIDATES}`,
     )
     .raw()
     .all(circle(query, findReachKm(database, query) * FLAT_MAP_MARGIN))
@@ -38,24 +51,25 @@ export function listNearestPoints(database: Database, query: DropOffQuery): Drop
     .map(({ point }) => point);
 }
 
-/** The radius that holds a full reply, or the radius asked for if that holds less. */
+/** In a city a full reply lies well inside the radius. This widens a small circle until it does. */
 function findReachKm(database: Database, query: DropOffQuery): number {
-  const distanceOfLast = database
-    .prepare<[object], number>(
-      `SELECT ${FLAT_KM} AS km FROM dropoff_points WHERE ${IN_CIRCLE}
-       ORDER BY km LIMIT 1 OFFSET ${MAX_DROPOFF_POINTS - 1}`,
-    )
-    .pluck();
-  for (const radiusKm of [...TRIAL_RADII_KM.filter((km) => km < query.radius), query.radius]) {
-    const reachKm = distanceOfLast.get(circle(query, radiusKm));
-    if (reachKm !== undefined) return reachKm;
+  const count = database.prepare<[object], number>(`SELECT count(*) FROM ${UNEDITED}`).pluck();
+  let reachKm = FIRST_REACH_KM;
+  while (reachKm < query.radius) {
+    const found = Number(count.get(circle(query, reachKm)));
+    if (found >= MAX_DROPOFF_POINTS) return reachKm;
+    reachKm *= Math.sqrt(POINTS_TO_AIM_AT / Math.max(found, 1));
   }
   return query.radius;
 }
 
 function circle({ lat, lng, category }: DropOffQuery, radiusKm: number): object {
   const [west, south, east, north] = boxAround({ lat, lng }, radiusKm);
+  const firstBand = Math.floor(south * BANDS_PER_DEGREE);
+  const length = Math.floor(north * BANDS_PER_DEGREE) - firstBand + 1;
+  const bands = JSON.stringify(Array.from({ length }, (_, index) => firstBand + index));
+  const box = { west, south, east, north, bands };
   const scale = { kmNorth: KM_PER_DEGREE, kmEast: kmPerDegreeEast(lat) };
   // Every list holds the empty text, and no category's id is part of another's.
-  return { lat, lng, radiusKm, west, south, east, north, ...scale, category: category ?? '' };
+  return { lat, lng, radiusKm, ...box, ...scale, category: category ?? '' };
 }

@@ -1,5 +1,4 @@
 import type { CategoryId, DropOffPoint, MaterialId } from '@binocle/common';
-import { splitList } from '../utils/lists.ts';
 
 /** A row as an array, which the driver builds faster than an object. */
 export type PointRow = [
@@ -20,8 +19,8 @@ export function toPoint(row: PointRow): DropOffPoint {
     name,
     lat,
     lng,
-    categories: splitList(categories) as CategoryId[],
-    materials: splitList(materials) as MaterialId[],
+    categories: categories.split('|') as CategoryId[],
+    materials: materials ? (materials.split('|') as MaterialId[]) : [],
     source: 'curated',
     openingHours,
     credit,
