@@ -55,7 +55,7 @@ function ScanPage({ scan, fresh }: { scan: Scan; fresh: Routes['Answer']['fresh'
             {fresh?.isSaved === false && (
               <Notice hue="danger" picture="alert-circle-outline" text={t('answer.notSaved')} />
             )}
-            {isUnsure(answer) && <UnsureNotice scan={scan} />}
+            {isUnsure(answer) && <UnsureNotice scan={scan} isFresh={Boolean(fresh)} />}
             {fresh && (
               <Alternatives
                 scan={scan}
@@ -64,7 +64,7 @@ function ScanPage({ scan, fresh }: { scan: Scan; fresh: Routes['Answer']['fresh'
               />
             )}
           </AnswerDetails>
-          <AnswerActions scan={scan} isFresh={Boolean(fresh)} />
+          <AnswerActions scan={scan} />
         </Section>
       </ScrollBody>
     </Page>

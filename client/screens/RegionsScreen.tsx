@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../components/base/Header.tsx';
 import { Notice } from '../components/base/Notice.tsx';
 import { Page } from '../components/base/Page.tsx';
-import { PostcodeFinder } from '../components/region/PostcodeFinder.tsx';
 import { RegionList } from '../components/region/RegionList.tsx';
 import { useChooseRegion } from '../hooks/useChooseRegion.ts';
 import { useRegionsOf } from '../hooks/useRegionLists.ts';
@@ -17,21 +16,12 @@ export function RegionsScreen({ route }: ScreenProps<'Regions'>): ReactNode {
   const chooseRegion = useChooseRegion();
   const count = useRegionsOf(countryCode).data?.length;
 
-  const list = (
-    <RegionList
-      countryCode={countryCode}
-      chosenId={regionId}
-      onChoose={(region) => chooseRegion(region, problem ? 'ip' : 'manual')}
-      intro={
-        problem && (
-          <Notice
-            hue="info"
-            picture="location-outline"
-            title={t(`region.problem.${problem}`)}
-            text={t('region.guessedCountry')}
-          />
-        )
-      }
+  const guessNotice = problem && (
+    <Notice
+      hue="info"
+      picture="location-outline"
+      title={t(`region.problem.${problem}`)}
+      text={t('region.guessedCountry')}
     />
   );
 
@@ -41,13 +31,14 @@ export function RegionsScreen({ route }: ScreenProps<'Regions'>): ReactNode {
         title={t(`country.${countryCode}`)}
         caption={count ? t(`regionCount.${countryCode}`, { count }) : undefined}
       />
-      {countryCode === 'GB' ? (
-        <PostcodeFinder onChoose={(region) => chooseRegion(region, 'postcode')}>
-          {list}
-        </PostcodeFinder>
-      ) : (
-        list
-      )}
+      <RegionList
+        countryCode={countryCode}
+        chosenId={regionId}
+        onChoose={(region, source) =>
+          chooseRegion(region, problem && source === 'manual' ? 'ip' : source)
+        }
+        intro={guessNotice}
+      />
     </Page>
   );
 }

@@ -45,8 +45,10 @@ export function createFeedbackService(
         suggestedCategoryId: suggestedBin?.categoryId ?? null,
         note: note.trim() || null,
       };
-      await disputeScan(connection, id, report);
-      return send(report);
+      const canWait = await disputeScan(connection, id, report);
+      const delivery = await send(report);
+      if (delivery === 'waiting' && !canWait) throw new Error('The scan was never saved.');
+      return delivery;
     },
 
     async sendWaiting() {

@@ -92,15 +92,17 @@ export async function deleteAllScans(connection: Connection): Promise<void> {
   await connection.run('DELETE FROM scans');
 }
 
+/** False if there is no such scan. */
 export async function disputeScan(
   connection: Connection,
   id: string,
   report: Feedback,
-): Promise<void> {
-  await connection.run('UPDATE scans SET disputed = 1, waiting_report = ? WHERE id = ?', [
-    JSON.stringify(report),
-    id,
-  ]);
+): Promise<boolean> {
+  const changed = await connection.query(
+    'UPDATE scans SET disputed = 1, waiting_report = ? WHERE id = ? RETURNING id',
+    [JSON.stringify(report), id],
+  );
+  return changed.length > 0;
 }
 
 export async function selectWaitingReports(connection: Connection): Promise<Feedback[]> {

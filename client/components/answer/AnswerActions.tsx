@@ -1,33 +1,23 @@
-import { isUnsure, toShareText } from '@binocle/common';
+import { toShareText } from '@binocle/common';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/DeviceProvider.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
-import { openOverHome } from '../../navigation/routes.ts';
 import type { Scan } from '../../storage/scanTable.ts';
 import { Button } from '../base/Button.tsx';
 import { ErrorNotice } from '../base/Notice.tsx';
 import { Section } from '../base/Section.tsx';
 
-export function AnswerActions({ scan, isFresh }: { scan: Scan; isFresh: boolean }): ReactNode {
+export function AnswerActions({ scan }: { scan: Scan }): ReactNode {
   const { t } = useTranslation();
   const { share } = useDevice();
   const navigation = useAppNavigation();
   const sharing = useMutation({ mutationFn: () => share(toShareText(scan.answer)) });
-  const offersRetake = isFresh && scan.inputType === 'photo' && isUnsure(scan.answer);
 
   return (
     <Section>
-      {offersRetake && (
-        <Button
-          variant="second"
-          icon="camera"
-          label={t('common.retakePhoto')}
-          onPress={() => openOverHome(navigation, 'Capture')}
-        />
-      )}
       {sharing.isError && <ErrorNotice text={t('answer.shareFailed')} />}
       <View style={styles.pair}>
         <Button

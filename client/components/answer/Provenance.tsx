@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Picture } from '../base/Icons.tsx';
-import { Text } from '../base/Text.tsx';
+import { Caption } from '../base/Text.tsx';
 import { WebLink } from '../base/WebLink.tsx';
 
 /** Whether the bin is confirmed locally or follows national rules, and where to check. */
@@ -22,9 +22,7 @@ export function Provenance({ bin, authority }: Pick<Answer, 'bin' | 'authority'>
         {authority ? (
           <WebLink caption={text} label={authority.name} url={authority.url} />
         ) : (
-          <Text variant="note" colour="inkSoft">
-            {text}
-          </Text>
+          <Caption text={text} />
         )}
       </View>
     </View>

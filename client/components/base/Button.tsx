@@ -38,9 +38,8 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isBusy}
-      disabled={isBusy}
-      onPress={() => onPress()}
+      isBusy={isBusy}
+      onPress={onPress}
       style={[styles.button, styles[variant], style]}
     >
       {isBusy ? <Spinner colour={ink} /> : icon && <ControlIcon name={icon} colour={ink} />}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { Modal as NativeModal, ScrollView } from 'react-native';
+import { Modal } from 'react-native-paper';
 import { RADIUS } from '../../constants/theme.ts';
+import { themedStyles } from '../../hooks/useTheme.ts';
 import { Button } from './Button.tsx';
 import { Text } from './Text.tsx';
 
@@ -17,6 +18,7 @@ type Props = {
 /** Asks before a step that cannot be undone. */
 export function ConfirmDialog({ question, onConfirm, onClose }: Props): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
 
   function confirm(): void {
     onClose();
@@ -25,8 +27,13 @@ export function ConfirmDialog({ question, onConfirm, onClose }: Props): ReactNod
 
   // Unlike Paper's portal, a native modal keeps Android's screen reader off the page behind it.
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <Dialog visible onDismiss={onClose} style={styles.dialog}>
+    <NativeModal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.back')}
+        contentContainerStyle={styles.dialog}
+      >
         <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
           <Text role="heading" variant="section">
             {t(`${question}.title`)}
@@ -37,20 +44,21 @@ export function ConfirmDialog({ question, onConfirm, onClose }: Props): ReactNod
           <Button variant="danger" label={t(`${question}.confirm`)} onPress={confirm} />
           <Button variant="second" label={t('common.cancel')} onPress={onClose} />
         </ScrollView>
-      </Dialog>
-    </Modal>
+      </Modal>
+    </NativeModal>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colours }) => ({
   dialog: {
     width: '88%',
     maxWidth: 420,
     maxHeight: '90%',
     alignSelf: 'center',
     borderRadius: RADIUS.hero,
+    backgroundColor: colours.card,
   },
-  scroller: { flexGrow: 0, marginTop: 0 },
+  scroller: { flexGrow: 0 },
   content: { gap: 12, padding: 24 },
   body: { marginBottom: 8 },
-});
+}));

@@ -5,16 +5,18 @@ import { useFittingFontSize } from '../../hooks/useFittingFontSize.ts';
 import { Text, type TextProps } from './Text.tsx';
 
 const SMALLEST_SIZE = 16;
+/** Like the systems' own titles, a heading grows less than body text, or it would fill the page. */
+const MAX_GROWTH = 1.35;
 
 type Props = TextProps & { variant: TypeVariant; inset: number; children: string };
 
 /** A heading that shrinks until its longest word fits, so "Wertstoffsammelstelle" stays whole. */
 export function FittedText({ inset, style, ...props }: Props): ReactNode {
   const { fontSize, lineHeight, letterSpacing } = TYPE[props.variant];
-  const smallest = SMALLEST_SIZE / useWindowDimensions().fontScale;
-  const fitting = Math.max(useFittingFontSize(props.children, inset), smallest);
+  const restraint = Math.min(1, MAX_GROWTH / useWindowDimensions().fontScale);
+  const fitting = Math.max(useFittingFontSize(props.children, inset), SMALLEST_SIZE * restraint);
 
-  const scale = Math.min(1, fitting / fontSize);
+  const scale = Math.min(restraint, fitting / fontSize);
   const size = {
     fontSize: fontSize * scale,
     lineHeight: Math.ceil(lineHeight * scale),

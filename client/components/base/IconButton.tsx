@@ -33,9 +33,8 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isBusy}
-      disabled={isBusy}
-      onPress={() => onPress()}
+      isBusy={isBusy}
+      onPress={onPress}
       style={[styles.button, styles[variant]]}
     >
       {isBusy ? <Spinner colour={ink} /> : <ControlIcon name={icon} size={22} colour={ink} />}

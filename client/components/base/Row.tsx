@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ControlIconName } from '../../constants/icons.ts';
 import type { ColourName } from '../../constants/theme.ts';
 import { ControlIcon } from './Icons.tsx';
-import { Text } from './Text.tsx';
+import { Caption, Text } from './Text.tsx';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
 
 export type RowProps = Omit<TouchableProps, 'children'> & {
@@ -33,11 +33,7 @@ export function Row({
         <Text variant="row" colour={titleColour}>
           {title}
         </Text>
-        {caption ? (
-          <Text variant="note" colour="inkSoft">
-            {caption}
-          </Text>
-        ) : null}
+        <Caption text={caption} />
         {children}
       </View>
       {endIcon && <ControlIcon name={endIcon} colour={titleColour ?? 'inkSoft'} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from './Text.tsx';
+import { Caption, Text } from './Text.tsx';
 
 type Props = { title?: string; caption?: string; action?: ReactNode; children: ReactNode };
 
@@ -14,11 +14,7 @@ export function Section({ title, caption, action, children }: Props): ReactNode 
             <Text role="heading" variant="section">
               {title}
             </Text>
-            {caption ? (
-              <Text variant="note" colour="inkSoft">
-                {caption}
-              </Text>
-            ) : null}
+            <Caption text={caption} />
           </View>
           {action}
         </View>

@@ -7,5 +7,15 @@ export type TextProps = NativeProps & { variant?: TypeVariant; colour?: ColourNa
 
 export function Text({ variant = 'body', colour = 'ink', style, ...props }: TextProps): ReactNode {
   const color = useTheme().colours[colour];
-  return <NativeText style={[TYPE[variant], { color }, style]} {...props} />;
+  return <NativeText style={[TYPE[variant], { color, minWidth: 0 }, style]} {...props} />;
+}
+
+/** A quiet line beside a title, or nothing. */
+export function Caption({ text }: { text: string | null | undefined }): ReactNode {
+  if (!text) return null;
+  return (
+    <Text variant="note" colour="inkSoft">
+      {text}
+    </Text>
+  );
 }

@@ -6,7 +6,7 @@ import { MIN_TARGET } from '../../constants/theme.ts';
 import { useDevice } from '../../device/DeviceProvider.tsx';
 import { ControlIcon } from './Icons.tsx';
 import { ErrorNotice } from './Notice.tsx';
-import { Text } from './Text.tsx';
+import { Caption, Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
 
 type Props = {
@@ -24,11 +24,7 @@ export function WebLink({ label, url, caption }: Props): ReactNode {
   return (
     <>
       <Touchable role="link" onPress={() => opening.mutate()} style={styles.link}>
-        {caption ? (
-          <Text variant="note" colour="inkSoft">
-            {caption}
-          </Text>
-        ) : null}
+        <Caption text={caption} />
         <Text variant="label" colour="action">
           {label}&nbsp;
           <ControlIcon name="external-link" size={14} colour="action" />

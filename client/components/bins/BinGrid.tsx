@@ -19,7 +19,7 @@ type Props = { bins: Bin[]; chosenId: string | undefined; onPress: (bin: Bin) =>
 export function BinGrid({ bins, chosenId, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const names = bins.map(({ localName }) => localName).join(' ');
+  const names = bins.flatMap((bin) => [bin.localName, t(`category.${bin.categoryId}`)]).join(' ');
   const fitsTwice = useFittingFontSize(names, INSET) >= 2 * TYPE.label.fontSize;
 
   return (

@@ -10,6 +10,8 @@ import { FittedText } from '../base/FittedText.tsx';
 import { Text } from '../base/Text.tsx';
 
 const PADDING = 24;
+const INSET = 2 * (GUTTER + PADDING);
+const ICON_SIZE = 36;
 
 export function BinHero({
   bin,
@@ -22,16 +24,12 @@ export function BinHero({
   return (
     <View accessible style={[styles.hero, fill]}>
       <View style={styles.line}>
-        <Text variant="row" style={[styles.words, { color: ink }]}>
+        <FittedText variant="row" inset={INSET + ICON_SIZE} style={[styles.words, { color: ink }]}>
           {t(`category.${categoryId}`)}
-        </Text>
-        <Ionicons aria-hidden name={CATEGORY_PICTURES[categoryId]} size={36} color={ink} />
+        </FittedText>
+        <Ionicons aria-hidden name={CATEGORY_PICTURES[categoryId]} size={ICON_SIZE} color={ink} />
       </View>
-      <FittedText
-        variant="display"
-        inset={2 * (GUTTER + PADDING)}
-        style={[styles.name, { color: ink }]}
-      >
+      <FittedText variant="display" inset={INSET} style={[styles.name, { color: ink }]}>
         {bin.localName}
       </FittedText>
       {bin.requiresDropoff ? (

@@ -18,7 +18,8 @@ export function Shutter({ isReady, isBusy, onPress }: ShutterProps): ReactNode {
   return (
     <Touchable
       aria-label={t('capture.shutter')}
-      disabled={!isReady || isBusy}
+      disabled={!isReady}
+      isBusy={isBusy}
       onPress={onPress}
       style={[styles.ring, !isReady && styles.waiting]}
     >

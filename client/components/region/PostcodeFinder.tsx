@@ -11,12 +11,14 @@ import { Text } from '../base/Text.tsx';
 import { RegionShortlist } from './RegionShortlist.tsx';
 
 type Props = {
+  /** On a small phone, two fields and a keyboard would leave no room for a search's results. */
+  isHidden: boolean;
   onChoose: (region: Region) => void;
   /** The rest of the page. It gives way to the councils that a postcode could be in. */
   children: ReactNode;
 };
 
-export function PostcodeFinder({ onChoose, children }: Props): ReactNode {
+export function PostcodeFinder({ isHidden, onChoose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const [postcode, setPostcode] = useState('');
   const lookup = usePostcodeLookup();
@@ -44,33 +46,35 @@ export function PostcodeFinder({ onChoose, children }: Props): ReactNode {
 
   return (
     <>
-      <Pinned>
-        <Field
-          label={t('postcode.label')}
-          placeholder={t('postcode.placeholder')}
-          icon="mail"
-          value={postcode}
-          error={lookup.error && explain(lookup.error)}
-          onChangeText={change}
-          onSubmitEditing={submit}
-          autoCapitalize="characters"
-          autoComplete="postal-code"
-          autoCorrect={false}
-          returnKeyType="search"
-          trailing={
-            <>
-              {postcode !== '' && <ClearButton onPress={() => change('')} />}
-              <IconButton
-                variant="filled"
-                icon="arrow-right"
-                label={t('postcode.submit')}
-                isBusy={lookup.isPending}
-                onPress={submit}
-              />
-            </>
-          }
-        />
-      </Pinned>
+      {!isHidden && (
+        <Pinned>
+          <Field
+            label={t('postcode.label')}
+            placeholder={t('postcode.placeholder')}
+            icon="mail"
+            value={postcode}
+            error={lookup.error && explain(lookup.error)}
+            onChangeText={change}
+            onSubmitEditing={submit}
+            autoCapitalize="characters"
+            autoComplete="postal-code"
+            autoCorrect={false}
+            returnKeyType="search"
+            trailing={
+              <>
+                {postcode !== '' && <ClearButton onPress={() => change('')} />}
+                <IconButton
+                  variant="filled"
+                  icon="arrow-right"
+                  label={t('postcode.submit')}
+                  isBusy={lookup.isPending}
+                  onPress={submit}
+                />
+              </>
+            }
+          />
+        </Pinned>
+      )}
       {councils.length > 1 ? (
         <ScrollBody>
           <Section>

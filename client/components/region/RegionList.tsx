@@ -15,18 +15,19 @@ import { SearchField } from '../base/Field.tsx';
 import { Pinned, useScrollProps } from '../base/Page.tsx';
 import { Pending } from '../base/Pending.tsx';
 import { ChoiceRow } from '../base/Row.tsx';
+import { PostcodeFinder } from './PostcodeFinder.tsx';
 
 type Props = {
   countryCode: CountryCode;
   chosenId: string | null;
-  onChoose: (region: Region) => void;
+  onChoose: (region: Region, source: 'manual' | 'postcode') => void;
   /** Scrolls with the list, and makes way for the results of a search. */
   intro?: ReactNode;
 };
 
 /** A country's regions under a pinned search field. It fills the rest of a page. */
-export function RegionList({ countryCode, ...props }: Props): ReactNode {
-  const { data, error, refetch } = useRegionsOf(countryCode);
+export function RegionList(props: Props): ReactNode {
+  const { data, error, refetch } = useRegionsOf(props.countryCode);
   return data ? (
     <SearchableRegions regions={data} {...props} />
   ) : (
@@ -35,11 +36,12 @@ export function RegionList({ countryCode, ...props }: Props): ReactNode {
 }
 
 function SearchableRegions({
+  countryCode,
   regions,
   chosenId,
   onChoose,
   intro,
-}: Omit<Props, 'countryCode'> & { regions: Region[] }): ReactNode {
+}: Props & { regions: Region[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const scrollProps = useScrollProps();
@@ -51,7 +53,7 @@ function SearchableRegions({
   const matches = useMemo(() => search(searched), [search, searched]);
   const list = useListTop<RegionMatch>(searched);
 
-  return (
+  const byName = (
     <>
       <Pinned>
         <SearchField label={t('region.search')} value={query} onChangeText={setQuery} />
@@ -66,7 +68,7 @@ function SearchableRegions({
             title={region.name}
             caption={alias && t('region.foundAs', { alias })}
             isChosen={region.id === chosenId}
-            onPress={() => onChoose(region)}
+            onPress={() => onChoose(region, 'manual')}
             style={[
               styles.row,
               index === 0 && styles.first,
@@ -87,6 +89,13 @@ function SearchableRegions({
         }
       />
     </>
+  );
+
+  if (countryCode !== 'GB') return byName;
+  return (
+    <PostcodeFinder isHidden={query !== ''} onChoose={(region) => onChoose(region, 'postcode')}>
+      {byName}
+    </PostcodeFinder>
   );
 }
 

@@ -19,6 +19,7 @@ export function ToastHost(): ReactNode {
   return (
     <Toast
       config={CONFIG}
+      swipeable={false}
       position="bottom"
       bottomOffset={bottom + 20}
       visibilityTime={VISIBLE_MS}
@@ -41,6 +42,7 @@ function Confirmation({ text }: { text?: string }): ReactNode {
 
 const useStyles = themedStyles(({ colours, shadows }) => ({
   toast: {
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -177,6 +177,15 @@ describe('a report', () => {
     expect(await reportsOnServer()).toHaveLength(1);
   });
 
+  test('that can be neither sent nor kept says so', async () => {
+    phone.device.thumbnails.keep = () => Promise.reject(new Error('The disk is full.'));
+    await openFeedback();
+    phone.goOffline();
+    await tap('Send report');
+
+    expect(await see(/That could not be saved/)).toBeOnTheScreen();
+  });
+
   test('with a typed note is left only after a question', async () => {
     await openFeedback();
     await type('Note (optional)', 'It is a jar');

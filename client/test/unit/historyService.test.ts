@@ -1,3 +1,6 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
 import { HISTORY_MAX_SCANS } from '@binocle/common';
 import { createHistoryService } from '../../services/historyService.ts';
 import { connect } from '../../storage/connection.ts';
@@ -45,6 +48,18 @@ test('a scan is not added if the trim to the cap fails', async () => {
 
   expect(await history.add(TEXT, answerNamed('Newest'))).toMatchObject({ isSaved: false });
   expect(phone.scans()).toHaveLength(HISTORY_MAX_SCANS);
+});
+
+test('a kill in the middle of a write leaves the history sound and as it was', async () => {
+  await addMany(3);
+  const { sqlite } = phone.device.database;
+  const writer = fork(path.join(__dirname, '../support/killedWriter.mts'), [sqlite.name], {
+    execArgv: ['--import', 'tsx'],
+  });
+
+  expect(await once(writer, 'exit')).toEqual([null, 'SIGKILL']);
+  expect(sqlite.pragma('integrity_check', { simple: true })).toBe('ok');
+  expect(phone.scans().map(({ query }) => query)).toEqual(['jar', 'jar', 'jar']);
 });
 
 test('a scan made after the clock was set back is still the newest', async () => {
