@@ -82,6 +82,13 @@ const firstLaunches: Scene[] = [
     },
   },
   {
+    name: 'region-saved',
+    async play(stage) {
+      await enterPostcode(stage, 'LS1 1UR');
+      await stage.waitFor('region.saved', { region: 'Leeds' });
+    },
+  },
+  {
     name: 'region-postcode-several',
     async play(stage) {
       await enterPostcode(stage, 'NW6');
