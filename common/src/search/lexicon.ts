@@ -7,8 +7,8 @@ import { indexMeanings, type Meanings } from './meanings.ts';
 
 export type NamedItem = Pick<ItemRule, 'itemKey' | 'name' | 'terms' | 'broadTerms'>;
 
-/** `spelling` is folded and has no spaces. */
-export type Term = { itemKey: string; spelling: string; broad: boolean };
+/** `spelling` is `text` folded, with no spaces. */
+export type Term = { itemKey: string; text: string; spelling: string; broad: boolean };
 
 export type KnownWord = { text: string; stem: string; endsTerms: Term[] };
 
@@ -47,7 +47,7 @@ export function createLexicon(items: NamedItem[], language: Language): Lexicon {
 
   function addTerm(text: string, itemKey: string, broad: boolean): void {
     const words = foldWords(text).split(' ');
-    const term = { itemKey, spelling: words.join(''), broad };
+    const term = { itemKey, text, spelling: words.join(''), broad };
     words.map(learn).at(-1)?.endsTerms.push(term);
     for (const key of keysOf(words)) append(termsByKey, key, term);
   }

@@ -3,8 +3,10 @@ import type { Language } from '../contracts/language.ts';
 import type { Catalogue } from './catalogue.ts';
 import { sum } from './guesses.ts';
 import type { Lexicon } from './lexicon.ts';
-import { readDescription } from './reading.ts';
+import { readDescription, type Reading } from './reading.ts';
 import { FIT_EXPONENT, LANGUAGE_WEIGHT, LEAST_FIT, MOST_CERTAIN } from './weights.ts';
+
+const SHORTEST_INEXACT_FOREIGN_TEXT = 7;
 
 export type TextIndex = { catalogue: Catalogue; lexicons: Lexicon[] };
 
@@ -17,11 +19,14 @@ export function matchText(
   reader: ReaderLanguages,
 ): ItemProbabilities {
   const readings = index.lexicons.flatMap((lexicon) => {
-    const { guesses, fit } = readDescription(text, lexicon, index.catalogue);
+    const reading = readDescription(text, lexicon, index.catalogue);
     const standing = standingOf(lexicon.language, reader);
     const counts =
-      guesses.length > 0 && fit >= (standing === 'other' ? LEAST_FIT.other : LEAST_FIT.preferred);
-    return counts ? [{ guesses, weight: LANGUAGE_WEIGHT[standing] * fit ** FIT_EXPONENT }] : [];
+      standing === 'other' ? isClearlyForeign(text, reading) : reading.fit >= LEAST_FIT.preferred;
+    if (!counts || reading.guesses.length === 0) return [];
+    return [
+      { guesses: reading.guesses, weight: LANGUAGE_WEIGHT[standing] * reading.fit ** FIT_EXPONENT },
+    ];
   });
 
   const totalWeight = sum(readings.map(({ weight }) => weight));
@@ -33,6 +38,11 @@ export function matchText(
     }
   }
   return probabilities;
+}
+
+/** Among so many terms, a short word resembles some foreign one by chance. */
+function isClearlyForeign(text: string, { isVerbatim, fit }: Reading): boolean {
+  return isVerbatim || (fit >= LEAST_FIT.other && text.length >= SHORTEST_INEXACT_FOREIGN_TEXT);
 }
 
 function standingOf(language: Language, reader: ReaderLanguages): keyof typeof LANGUAGE_WEIGHT {

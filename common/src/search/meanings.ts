@@ -4,7 +4,7 @@ import type { Grammar } from './grammars/types.ts';
 
 /** What a word of the grammar does in a description. */
 export type Meaning =
-  | { role: 'filler' | 'link' | 'destination' | 'negation' }
+  | { role: 'filler' | 'link' | 'conjunction' | 'destination' | 'negation' }
   | { role: 'substance'; substance: Substance }
   | { role: 'state'; state: State };
 
@@ -18,6 +18,7 @@ export function indexMeanings(grammar: Grammar): Meanings {
   const exact = new Map([
     ...entries(grammar.fillers, { role: 'filler' }),
     ...entries(grammar.links, { role: 'link' }),
+    ...entries(grammar.conjunctions, { role: 'conjunction' }),
     ...entries(grammar.destinations, { role: 'destination' }),
     ...entries(grammar.negations, { role: 'negation' }),
   ]);

@@ -7,16 +7,34 @@ import { findHead, qualifiersOf } from './phrases.ts';
 import { CERTAINTY, WEIGHT } from './weights.ts';
 import { readWords, type Word } from './words.ts';
 
-/** A description as one language understands it. `fit` is the share of it that was understood. */
-export type Reading = { guesses: Guess[]; fit: number };
+/** A description as one language understands it. */
+export type Reading = {
+  guesses: Guess[];
+  /** The share of the description that was understood. */
+  fit: number;
+  /** Whether the description is a term, letter for letter. */
+  isVerbatim?: boolean;
+};
 
 const NONSENSE: Reading = { guesses: [], fit: 0 };
 
 export function readDescription(text: string, lexicon: Lexicon, catalogue: Catalogue): Reading {
-  const terms = findClosestTerms(foldWords(text).split(' '), lexicon);
-  if (terms.length > 0)
-    return { guesses: guessItems({ words: [], terms, certainty: 1 }, catalogue), fit: 1 };
+  return readAsOneTerm(text, lexicon, catalogue) ?? readWordByWord(text, lexicon, catalogue);
+}
 
+function readAsOneTerm(text: string, lexicon: Lexicon, catalogue: Catalogue): Reading | undefined {
+  const closest = findClosestTerms(foldWords(text).split(' '), lexicon);
+  if (closest.length === 0) return undefined;
+
+  // Accents can be all that tells two terms apart: a "takki" is a coat and a "täkki" a duvet.
+  const typed = text.trim().normalize('NFC').toLowerCase();
+  const verbatim = closest.filter((term) => term.text.toLowerCase() === typed);
+  const isVerbatim = verbatim.length > 0;
+  const mention = { words: [], terms: isVerbatim ? verbatim : closest, certainty: 1 };
+  return { guesses: guessItems(mention, catalogue), fit: 1, isVerbatim };
+}
+
+function readWordByWord(text: string, lexicon: Lexicon, catalogue: Catalogue): Reading {
   const words = readWords(text, lexicon);
   const head = findHead(words, lexicon);
   if (!head) return NONSENSE;

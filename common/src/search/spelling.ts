@@ -62,7 +62,12 @@ function splitOffKnownPart(splits: Split[], lexicon: Lexicon): Piece[] | undefin
   const split =
     long.find(([, end]) => standsAlone(end)) ??
     long.findLast(([start]) => standsAlone(start) || isQualifier(start, lexicon));
-  return split && toPieces(split, CERTAINTY.halfKnownCompound);
+  if (split) return toPieces(split, CERTAINTY.halfKnownCompound);
+
+  const shortHead = long.find(
+    ([start, end]) => start.length >= SHORTEST_LONE_PART && isTerm(end, lexicon),
+  );
+  return shortHead && toPieces(shortHead, CERTAINTY.shortHead);
 }
 
 function correctTypo(text: string, lexicon: Lexicon): [Piece] | undefined {
@@ -83,8 +88,8 @@ function correctTypo(text: string, lexicon: Lexicon): [Piece] | undefined {
   if (!nearest) return undefined;
 
   const isSafe =
-    Math.min(nearest.typos, nearest.stemTypos) === 1 &&
-    nearest.word.length >= SHORTEST_SAFE_CORRECTION;
+    nearest.word.length >=
+    (nearest.typos === 1 ? SHORTEST_SAFE_CORRECTION : SHORTEST_WITH_TWO_TYPOS);
   return [{ text: nearest.word, certainty: isSafe ? CERTAINTY.typo : CERTAINTY.doubtfulTypo }];
 }
 

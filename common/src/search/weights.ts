@@ -6,6 +6,7 @@ export const CERTAINTY = {
   typo: 0.85,
   doubtfulCompound: 0.7,
   halfKnownCompound: 0.8,
+  shortHead: 0.7,
   doubtfulTypo: 0.55,
   likeness: 0.5,
 };
@@ -41,7 +42,7 @@ export const LAST_RESORT_SHARE = { otherSubstance: 0.85, mixedSubstances: 0.45 }
 export const LANGUAGE_WEIGHT = { interface: 1, region: 0.15, other: 0.02 };
 
 /** The least fit at which a reading counts. Below it, the text is taken for nonsense. */
-export const LEAST_FIT = { preferred: 0.15, other: 0.7 };
+export const LEAST_FIT = { preferred: 0.15, other: 0.9 };
 
 /** How strongly a better fit outweighs a preferred language. */
 export const FIT_EXPONENT = 12;

@@ -5,7 +5,8 @@ import type { Meaning } from './meanings.ts';
 import { recognise, type Piece } from './spelling.ts';
 
 const LONGEST_GRAMMAR_PHRASE = 3;
-const PUNCTUATION = /[,;:()/&+?!]|\s[-–]\s/;
+const PUNCTUATION = /[,;:()?!]|\s[-–]\s/;
+const CONJUNCTION_SIGNS = /[/&+]/;
 
 const OPPOSITES: Partial<Record<State, State>> = {
   empty: 'not_empty',
@@ -22,17 +23,26 @@ export function describesItem({ meaning }: Word): boolean {
   return !meaning || meaning.role === 'substance' || meaning.role === 'state';
 }
 
-/** Reads a description into words with their meanings. Punctuation becomes a link with no text. */
+/** Reads a description into words with their meanings. Punctuation becomes a word with no text. */
 export function readWords(text: string, lexicon: Lexicon): Word[] {
-  const clauses = text.split(PUNCTUATION).map(foldWords).filter(Boolean);
-  const words = clauses.flatMap((clause): Word[] => {
-    const pieces = clause.split(' ').flatMap((word) => recognise(word, lexicon));
-    return [
-      ...applyNegations(addMeanings(pieces, lexicon)),
-      { text: '', certainty: 1, meaning: { role: 'link' } },
-    ];
+  const mark = (role: 'link' | 'conjunction'): Word => ({
+    text: '',
+    certainty: 1,
+    meaning: { role },
   });
 
+  function readPart(part: string): Word[] {
+    const pieces = foldWords(part)
+      .split(' ')
+      .filter(Boolean)
+      .flatMap((word) => recognise(word, lexicon));
+    return applyNegations(addMeanings(pieces, lexicon));
+  }
+
+  const words = text.split(PUNCTUATION).flatMap((clause) => {
+    const [first = [], ...rest] = clause.split(CONJUNCTION_SIGNS).map(readPart);
+    return [...first, ...rest.flatMap((part) => [mark('conjunction'), ...part]), mark('link')];
+  });
   return dropDestination(words, lexicon);
 }
 

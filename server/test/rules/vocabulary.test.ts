@@ -1,7 +1,6 @@
 import {
   chooseItem,
   findRule,
-  foldWords,
   LANGUAGES,
   matchText,
   SUBSTANCES,
@@ -34,7 +33,10 @@ test("the matcher's last resorts are items", () => {
 
 describe.each(LANGUAGES)('language %s:', (language) => {
   const claims = [...names[language]].flatMap(([itemKey, { name, terms }]) =>
-    [name, ...terms].map((term) => ({ itemKey, spelling: foldWords(term).replaceAll(' ', '') })),
+    [name, ...terms].map((term) => ({
+      itemKey,
+      spelling: term.toLowerCase().replace(/[ -]/g, ''),
+    })),
   );
 
   test('every item has a name', () => {

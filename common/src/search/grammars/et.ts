@@ -12,7 +12,8 @@ export const et: Grammar = {
   joinsNouns: true,
   fillers: `kuhu, kuidas, mis, mida, kas, ma, see, on, ole, käib, käivad, läheb, visata, viskan,
     panna, viia, teha, sorteerida, vana, vanad, kasutatud, väike, midagi`,
-  links: 'ja, või, koos, nt',
+  links: 'koos, nt',
+  conjunctions: 'ja, ning, või',
   destinations: '',
   negations: 'ei, mitte, pole, ilma',
   substances: {

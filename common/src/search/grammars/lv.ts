@@ -5,7 +5,8 @@ export const lv: Grammar = {
   joinsNouns: false,
   fillers: `kur, kā, ko, vai, man, es, ir, mest, izmest, likt, darīt, šķirot, nodot, var, jāmet,
     vecs, veca, veci, vecas, vecu, lietots, lietota, mazs, kaut kas`,
-  links: 'no, ar, un, priekš, piem',
+  links: 'no, ar, priekš, piem',
+  conjunctions: 'un',
   destinations: '',
   negations: 'ne, nav, bez',
   substances: {

@@ -13,6 +13,8 @@ export type Grammar = {
   fillers: string;
   /** What follows only adds detail: "box FOR shoes". Matched as written. */
   links: string;
+  /** Links that can share their last noun: "milk AND juice cartons". Matched as written. */
+  conjunctions: string;
   /** What follows names a bin, not the item: "does foil GO IN the paper bin". Matched as written. */
   destinations: string;
   /** Reverse the next word. Matched as written. */
