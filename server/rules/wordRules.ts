@@ -1,6 +1,11 @@
 import { CATEGORY_IDS, type Bin, type ItemRule, type Language } from '@binocle/common';
+import type { ItemName } from '../models/itemModel.ts';
 import type { Placement } from './placeItems.ts';
 import { translate, type Vocabulary } from './vocabulary.ts';
+
+// The server matches on every term. A rule set has each item's first few, to stay under 100 KB.
+const SPELLINGS_IN_ONE_LANGUAGE = 11;
+const SPELLINGS_IN_TWO_LANGUAGES = { reader: 4, region: 2 };
 
 /** Who a rule set is worded for. */
 export type Reader = {
@@ -65,11 +70,19 @@ function nameAndTerms(
   itemKey: string,
   { vocabulary, language, regionLanguage }: Reader,
 ): Pick<ItemRule, 'name' | 'terms' | 'broadTerms'> {
-  const names = [language, regionLanguage ?? language].flatMap(
-    (each) => translate(vocabulary.names, each, itemKey) ?? [],
-  );
-  const [name = itemKey, ...terms] = new Set(names.flatMap((each) => [each.name, ...each.terms]));
-  const broadTerms = [...new Set(names.flatMap((each) => each.broadTerms))];
+  const own = translate(vocabulary.names, language, itemKey);
+  const local =
+    regionLanguage && regionLanguage !== language
+      ? vocabulary.names[regionLanguage].get(itemKey)
+      : undefined;
+  const first = (count: number, names?: ItemName): string[] =>
+    names ? [names.name, ...names.terms].slice(0, count) : [];
+
+  const [name = itemKey, ...terms] = new Set([
+    ...first(local ? SPELLINGS_IN_TWO_LANGUAGES.reader : SPELLINGS_IN_ONE_LANGUAGE, own),
+    ...first(SPELLINGS_IN_TWO_LANGUAGES.region, local),
+  ]);
+  const broadTerms = own?.broadTerms ?? [];
   return { name, terms, broadTerms: broadTerms.length > 0 ? broadTerms : undefined };
 }
 
