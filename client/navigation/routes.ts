@@ -1,4 +1,4 @@
-import type { CountryCode, Region } from '@binocle/common';
+import type { Answer, Bin, CountryCode, Region } from '@binocle/common';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { Question } from '../services/historyService.ts';
 import type { Identified } from '../services/identifyService.ts';
@@ -18,7 +18,18 @@ export type Routes = {
   /** Without `fresh`, the answer comes from History and is read-only. */
   Answer: { scanId: string; fresh?: Omit<Identified, 'scan'> };
   Feedback: { scan: Scan };
+  /** With an answer, the map shows where its item can be brought. */
+  Map: { answer: Answer } | undefined;
   History: undefined;
+  Bins: { query: string } | undefined;
+  Bin: { bin: Bin };
+  /** The A–Z, of every item unless some are selected. */
+  Items: { title: string; caption: string; itemKeys: string[] } | undefined;
+  Item: { answer: Answer };
+  /** Without `other`, the comparison is with the previous region. */
+  Differences: { other: Region } | undefined;
+  CompareCountries: undefined;
+  CompareRegions: { countryCode: CountryCode };
   Settings: undefined;
   Privacy: undefined;
   Credits: undefined;

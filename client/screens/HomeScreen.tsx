@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView, TextInput } from 'react-native';
 import { Notice } from '../components/base/Notice.tsx';
 import { Page, ScrollBody } from '../components/base/Page.tsx';
+import { DifferencesOffer } from '../components/guide/DifferencesOffer.tsx';
 import { CameraHero } from '../components/home/CameraHero.tsx';
 import { DescribeBox } from '../components/home/DescribeBox.tsx';
 import { HomeHeader } from '../components/home/HomeHeader.tsx';
+import { HomeTiles } from '../components/home/HomeTiles.tsx';
 import { RecentAnswers } from '../components/home/RecentAnswers.tsx';
 import { useIsOnline } from '../hooks/useIsOnline.ts';
 import type { ScreenProps } from '../navigation/routes.ts';
@@ -36,8 +38,10 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactNod
         {!isOnline && (
           <Notice hue="info" picture="cloud-offline-outline" text={t('home.offline')} />
         )}
+        <DifferencesOffer />
         <CameraHero onPress={() => navigation.navigate('Capture')} />
         <DescribeBox scroller={scroller} input={input} />
+        <HomeTiles />
         <RecentAnswers />
       </ScrollBody>
     </Page>

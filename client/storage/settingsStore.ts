@@ -21,6 +21,8 @@ const settingsSchema = z.object({
   region: regionSchema.nullable(),
   /** Latest first, and kept whole so that going back to one needs no connection. */
   earlierRegions: z.array(regionSchema),
+  /** Whether Home has yet to show how this region differs from the last. */
+  offersDifferences: z.boolean(),
   language: languageSchema,
   theme: z.enum(THEME_CHOICES),
   deviceId: z.guid(),
@@ -52,6 +54,7 @@ export function firstSettings(device: Device): Settings {
     regionSource: null,
     region: null,
     earlierRegions: [],
+    offersDifferences: false,
     language: device.preferredLanguages.find(isLanguage) ?? 'en',
     theme: 'system',
     deviceId: device.newUuid(),
@@ -61,6 +64,7 @@ export function firstSettings(device: Device): Settings {
 
 export function withRegion(settings: Settings, region: Region, source: RegionSource): Settings {
   const used = settings.region ? [settings.region, ...settings.earlierRegions] : [];
+  const hasMoved = settings.region !== null && settings.region.id !== region.id;
   return {
     ...settings,
     countryCode: region.countryCode,
@@ -68,6 +72,7 @@ export function withRegion(settings: Settings, region: Region, source: RegionSou
     regionSource: source,
     region,
     earlierRegions: used.filter(({ id }) => id !== region.id),
+    offersDifferences: hasMoved || settings.offersDifferences,
   };
 }
 

@@ -10,3 +10,8 @@ export function getBin(ruleSet: RuleSet, binId: string): Bin {
   if (!bin) throw new Error(`Rule set ${ruleSet.id} has no bin "${binId}".`);
   return bin;
 }
+
+/** An item's bin, under the item's own category: a jar is glass even in a bin for mixed recycling. */
+export function binForRule(ruleSet: RuleSet, rule: ItemRule): Bin {
+  return { ...getBin(ruleSet, rule.binId), categoryId: rule.categoryId };
+}

@@ -12,9 +12,12 @@ import { Spinner } from './Spinner.tsx';
 /** Fills a page whose content has not come: a spinner, or the failure with Retry. */
 export function Pending({
   error,
+  offlineText,
   onRetry,
 }: {
   error: Error | null;
+  /** Replaces the usual advice on having no connection. */
+  offlineText?: string;
   onRetry: () => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +36,7 @@ export function Pending({
       <EmptyState
         picture={FAILURE_LOOKS[kind].picture}
         title={t(`failure.${kind}.title`)}
-        text={t(`failure.${kind}.body`)}
+        text={kind === 'offline' && offlineText ? offlineText : t(`failure.${kind}.body`)}
       >
         <Button label={t('common.retry')} icon="refresh-cw" onPress={onRetry} />
       </EmptyState>

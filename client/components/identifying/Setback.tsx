@@ -20,6 +20,8 @@ export function Setback({ question, setback, onRetry }: Props): ReactNode {
 
   const describe = (): void => describeOnHome(navigation);
   const photograph = (): void => openOverHome(navigation, 'Capture');
+  const keptText = question.type === 'text' && setback !== 'no_item' ? question.text : '';
+  const lookUp = (): void => openOverHome(navigation, 'Bins', { query: keptText });
   const buttons: Record<WayOn, ButtonProps> = {
     retry: { icon: 'refresh-cw', label: t('common.retry'), onPress: onRetry },
     describe: { icon: 'edit-3', label: t('common.describeInstead'), onPress: describe },
@@ -35,7 +37,7 @@ export function Setback({ question, setback, onRetry }: Props): ReactNode {
       text={t(`${words}.body`)}
       onBack={navigation.goBack}
     >
-      {question.type === 'text' && setback !== 'no_item' && (
+      {keptText !== '' && (
         <Text variant="note" colour="inkSoft" style={styles.centred}>
           {t('identifying.draftKept')}
         </Text>
@@ -43,6 +45,7 @@ export function Setback({ question, setback, onRetry }: Props): ReactNode {
       {waysOn.map((way, index) => (
         <Button key={way} variant={index === 0 ? 'main' : 'second'} {...buttons[way]} />
       ))}
+      <Button variant="quiet" icon="book-open" label={t('guide.lookUp')} onPress={lookUp} />
     </StatusPage>
   );
 }

@@ -2,14 +2,13 @@ import type { CountryCode, Region } from '@binocle/common';
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RADIUS } from '../../constants/theme.ts';
+import { StyleSheet, View } from 'react-native';
 import { useListTop } from '../../hooks/useListTop.ts';
 import { useRegionsOf } from '../../hooks/useRegionLists.ts';
 import { useSetting } from '../../hooks/useSettings.ts';
-import { themedStyles } from '../../hooks/useTheme.ts';
 import { createRegionSearch, type RegionMatch } from '../../utils/regionSearch.ts';
 import { Button } from '../base/Button.tsx';
+import { CardSlice } from '../base/CardSlice.tsx';
 import { EmptyState } from '../base/EmptyState.tsx';
 import { SearchField } from '../base/Field.tsx';
 import { Pinned, useScrollProps } from '../base/Page.tsx';
@@ -43,7 +42,6 @@ function SearchableRegions({
   intro,
 }: Props & { regions: Region[] }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const scrollProps = useScrollProps();
   const language = useSetting('language');
 
@@ -64,17 +62,14 @@ function SearchableRegions({
         data={matches}
         keyExtractor={({ region }) => region.id}
         renderItem={({ item: { region, alias }, index }) => (
-          <ChoiceRow
-            title={region.name}
-            caption={alias && t('region.foundAs', { alias })}
-            isChosen={region.id === chosenId}
-            onPress={() => onChoose(region, 'manual')}
-            style={[
-              styles.row,
-              index === 0 && styles.first,
-              index === matches.length - 1 && styles.last,
-            ]}
-          />
+          <CardSlice isFirst={index === 0} isLast={index === matches.length - 1}>
+            <ChoiceRow
+              title={region.name}
+              caption={alias && t('region.foundAs', { alias })}
+              isChosen={region.id === chosenId}
+              onPress={() => onChoose(region, 'manual')}
+            />
+          </CardSlice>
         )}
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -99,14 +94,4 @@ function SearchableRegions({
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
-  intro: { gap: 12, paddingBottom: 16 },
-  row: {
-    backgroundColor: colours.card,
-    borderColor: colours.hairline,
-    borderWidth: 1,
-    borderTopWidth: 0,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-}));
+const styles = StyleSheet.create({ intro: { gap: 12, paddingBottom: 16 } });

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BinDetails } from '../components/guide/BinDetails.tsx';
+import { GuidePage } from '../components/guide/GuidePage.tsx';
+import type { ScreenProps } from '../navigation/routes.ts';
+
+export function BinScreen({ route }: ScreenProps<'Bin'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <GuidePage title={t('guide.title')}>
+      {(ruleSet) => <BinDetails bin={route.params.bin} ruleSet={ruleSet} />}
+    </GuidePage>
+  );
+}
