@@ -13,6 +13,7 @@ export type ProductionServer = {
   dataDir: string;
   /** Calls the API as a new device each time, so that no run meets the hourly limit. */
   call: (route: string, options?: RequestInit) => Promise<Response>;
+  postJson: (route: string, body: unknown) => Promise<Response>;
   stop: () => Promise<void>;
 };
 
@@ -42,15 +43,22 @@ export async function startProductionServer(
     exited.then(() => reject(new Error('The server stopped before it listened.')), reject);
   });
   const url = `http://127.0.0.1:${port}`;
+  const call: ProductionServer['call'] = (route, options) =>
+    fetch(url + route, {
+      ...options,
+      headers: { 'X-Device-Id': randomUUID(), ...options?.headers },
+    });
 
   return {
     url,
     pid: Number(child.pid),
     dataDir,
-    call: (route, options) =>
-      fetch(url + route, {
-        ...options,
-        headers: { 'X-Device-Id': randomUUID(), ...options?.headers },
+    call,
+    postJson: (route, body) =>
+      call(route, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify(body),
       }),
     async stop() {
       child.kill();

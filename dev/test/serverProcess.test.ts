@@ -44,11 +44,7 @@ test('a kill in the middle of writing loses no acknowledged report and needs no 
   const server = await startWithoutModel();
   const acknowledged = [];
   const sending = Array.from({ length: 200 }, async () => {
-    const response = await server.call('/feedback', {
-      method: 'POST',
-      headers: JSON_TYPE,
-      body: JSON.stringify(createReport()),
-    });
+    const response = await server.postJson('/feedback', createReport());
     acknowledged.push((await response.json()).id);
   });
 

@@ -78,6 +78,17 @@ export function createLexicon(items: NamedItem[], language: Language): Lexicon {
   };
 }
 
+/** A newcomer writes "empty Joghurtbecher": the thing in one language and the rest in another. */
+export function borrowGrammar(lexicon: Lexicon, lender: Lexicon): Lexicon {
+  return {
+    ...lexicon,
+    knows: (word) => lexicon.knows(word) || lender.findMeaning([word]) !== undefined,
+    findMeaning: (phrase) =>
+      lexicon.findMeaning(phrase) ??
+      (lexicon.findTerms(phrase).length > 0 ? undefined : lender.findMeaning(phrase)),
+  };
+}
+
 function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
   const list = lists.get(key);
   if (list) list.push(value);

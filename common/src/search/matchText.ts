@@ -1,51 +1,74 @@
 import type { ItemProbabilities } from '../contracts/identification.ts';
 import type { Language } from '../contracts/language.ts';
 import type { Catalogue } from './catalogue.ts';
-import { sum } from './guesses.ts';
-import type { Lexicon } from './lexicon.ts';
+import { sum, type Guess } from './guesses.ts';
+import { borrowGrammar, type Lexicon } from './lexicon.ts';
 import { readDescription, type Reading } from './reading.ts';
-import { FIT_EXPONENT, LANGUAGE_WEIGHT, LEAST_FIT, MOST_CERTAIN } from './weights.ts';
+import { CERTAINTY, FIT_EXPONENT, LANGUAGE_WEIGHT, LEAST_FIT } from './weights.ts';
 
-const SHORTEST_INEXACT_FOREIGN_TEXT = 7;
+/** Among so many terms, a shorter word resembles some foreign one by chance. */
+const SHORTEST_SURELY_FOREIGN = 6;
 
 export type TextIndex = { catalogue: Catalogue; lexicons: Lexicon[] };
 
 export type ReaderLanguages = { language: Language; regionLanguage: Language | null };
 
-/** Reads a description in every language of the index, and gives the chance of each item. */
+type Vote = { guesses: Guess[]; weight: number; certainty: number };
+
+/**
+ * Gives the chance of each item. The interface's language and the region's are tried first, and the
+ * index's other languages only when neither understands every word.
+ */
 export function matchText(
-  text: string,
-  index: TextIndex,
+  description: string,
+  { catalogue, lexicons }: TextIndex,
   reader: ReaderLanguages,
 ): ItemProbabilities {
-  const readings = index.lexicons.flatMap((lexicon) => {
-    const reading = readDescription(text, lexicon, index.catalogue);
-    const standing = standingOf(lexicon.language, reader);
-    const counts =
-      standing === 'other' ? isClearlyForeign(text, reading) : reading.fit >= LEAST_FIT.preferred;
-    if (!counts || reading.guesses.length === 0) return [];
-    return [
-      { guesses: reading.guesses, weight: LANGUAGE_WEIGHT[standing] * reading.fit ** FIT_EXPONENT },
-    ];
-  });
+  const text = description.trim();
+  const own = lexicons.find(({ language }) => language === reader.language);
+  if (!own) throw new Error(`The index has no terms in "${reader.language}".`);
 
-  const totalWeight = sum(readings.map(({ weight }) => weight));
+  const foreign = lexicons.filter((lexicon) => lexicon !== own);
+  const isLocal = ({ language }: Lexicon): boolean => language === reader.regionLanguage;
+  const readForeign = (lexicon: Lexicon): Reading =>
+    readDescription(text, borrowGrammar(lexicon, own), catalogue);
+
+  const inOwn = [readDescription(text, own, catalogue)];
+  const inLocal = foreign.filter(isLocal).map(readForeign);
+  const isUnderstood = [...inOwn, ...inLocal].some(({ fit }) => fit === 1);
+  const inOthers = isUnderstood
+    ? []
+    : foreign.filter((lexicon) => !isLocal(lexicon)).map(readForeign);
+
+  const makesSense = ({ fit }: Reading): boolean => fit >= LEAST_FIT.preferred;
+  const isLong = text.length >= SHORTEST_SURELY_FOREIGN;
+  return tally([
+    ...votesOf(inOwn.filter(makesSense), LANGUAGE_WEIGHT.interface, CERTAINTY.term),
+    ...votesOf(inLocal.filter(makesSense), LANGUAGE_WEIGHT.region, CERTAINTY.term),
+    ...votesOf(
+      inOthers.filter(({ fit, isVerbatim }) => (isLong ? fit >= LEAST_FIT.other : isVerbatim)),
+      LANGUAGE_WEIGHT.other,
+      isLong ? CERTAINTY.foreign : CERTAINTY.shortForeign,
+    ),
+  ]);
+}
+
+function votesOf(readings: Reading[], languageWeight: number, certainty: number): Vote[] {
+  return readings.map(({ guesses, fit }) => ({
+    guesses,
+    certainty,
+    weight: languageWeight * fit ** FIT_EXPONENT,
+  }));
+}
+
+function tally(votes: Vote[]): ItemProbabilities {
+  const totalWeight = sum(votes.map(({ weight }) => weight));
   const probabilities = new Map<string, number>();
-  for (const { guesses, weight } of readings) {
+  for (const { guesses, weight, certainty } of votes) {
     for (const { item, probability } of guesses) {
-      const share = (MOST_CERTAIN * probability * weight) / totalWeight;
+      const share = (certainty * probability * weight) / totalWeight;
       probabilities.set(item.itemKey, (probabilities.get(item.itemKey) ?? 0) + share);
     }
   }
   return probabilities;
-}
-
-/** Among so many terms, a short word resembles some foreign one by chance. */
-function isClearlyForeign(text: string, { isVerbatim, fit }: Reading): boolean {
-  return isVerbatim || (fit >= LEAST_FIT.other && text.length >= SHORTEST_INEXACT_FOREIGN_TEXT);
-}
-
-function standingOf(language: Language, reader: ReaderLanguages): keyof typeof LANGUAGE_WEIGHT {
-  if (language === reader.language) return 'interface';
-  return language === reader.regionLanguage ? 'region' : 'other';
 }

@@ -44,7 +44,8 @@ function readWordByWord(text: string, lexicon: Lexicon, catalogue: Catalogue): R
     mentions.find((mention) => mention.words.includes(word))?.certainty ??
     (word.meaning ? word.certainty : 0);
   const unknownWords = words.filter((word) => certaintyOf(word) === 0);
-  if (unknownWords.length > 0 && mentions.every(isDoubtful)) return NONSENSE;
+  if (mentions.length === 0 || (unknownWords.length > 0 && mentions.every(isDoubtful)))
+    return NONSENSE;
 
   const details = mentions.filter((mention) => !mention.words.includes(head));
   const surroundings = {

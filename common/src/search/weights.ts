@@ -2,6 +2,10 @@
 
 /** How often a word that was recognised in each way leads to the right bin. */
 export const CERTAINTY = {
+  /** Authorities disagree on a few items, so even a known term is not certain. */
+  term: 0.94,
+  foreign: 0.85,
+  shortForeign: 0.55,
   compound: 0.95,
   typo: 0.85,
   doubtfulCompound: 0.7,
@@ -22,9 +26,6 @@ export const WEIGHT = {
   /** A noun that matches nothing could change what the item is. */
   unknownWord: 0.2,
 };
-
-/** Authorities disagree on a few items, so even an exact term is not certain. */
-export const MOST_CERTAIN = 0.95;
 
 /** No reading of an ambiguous word such as "bottle" is sure. */
 export const MOST_CERTAIN_WHEN_AMBIGUOUS = 0.58;

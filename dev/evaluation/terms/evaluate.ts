@@ -9,9 +9,10 @@ import {
   type RuleSet,
 } from '@binocle/common';
 import { requireRegion } from '../../../server/controllers/guards.ts';
+import type { Vocabulary } from '../../../server/rules/vocabulary.ts';
 import { loadBundledRulebook } from '../../support/bundledRulebook.ts';
 import { judge, percent, type Verdict } from '../scoring.ts';
-import { createFuseBaseline, type Baseline } from './fuseBaseline.ts';
+import { createFuseBaseline } from './fuseBaseline.ts';
 import { isSetAside, readLabelledTerms, type LabelledTerm } from './labelledTerms.ts';
 
 const CONFIDENCE_BANDS = [0, 0.2, 0.4, 0.6, 0.8, 0.9];
@@ -40,16 +41,19 @@ export async function evaluate(target: string, options: string[]): Promise<void>
     results,
   );
   printCalibration(results);
-  if (!tuning) printByLanguage('fuse.js over the same terms', answerWithFuse(results));
+  if (!tuning)
+    printByLanguage('fuse.js over the same terms', answerWithFuse(results, rulebook.vocabulary));
 }
 
-function answerWithFuse(results: Result[]): Result[] {
-  const baselines = new Map<RuleSet, Baseline>();
-  return results.map((result) => {
-    const baseline = baselines.get(result.ruleSet) ?? createFuseBaseline(result.ruleSet);
-    baselines.set(result.ruleSet, baseline);
-    const answer = { ...result.answer, ...baseline(result.term) };
-    return { ...result, ...judge(answer, result.ruleSet, result.categories), answer };
+function answerWithFuse(results: Result[], vocabulary: Vocabulary): Result[] {
+  return LANGUAGES.flatMap((language) => {
+    const baseline = createFuseBaseline(vocabulary, language);
+    return results
+      .filter((result) => result.language === language)
+      .map((result) => {
+        const answer = { ...result.answer, ...baseline(result.term) };
+        return { ...result, ...judge(answer, result.ruleSet, result.categories), answer };
+      });
   });
 }
 

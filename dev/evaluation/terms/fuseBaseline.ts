@@ -1,12 +1,14 @@
-import { NO_ITEM, type Identification, type RuleSet } from '@binocle/common';
+import { NO_ITEM, type Identification, type Language } from '@binocle/common';
 import Fuse from 'fuse.js';
+import type { Vocabulary } from '../../../server/rules/vocabulary.ts';
 
 export type Baseline = (text: string) => Pick<Identification, 'itemKey' | 'confidence'>;
 
-/** Stock fuse.js over a rule set's own names and terms. */
-export function createFuseBaseline({ itemRules }: RuleSet): Baseline {
-  const entries = itemRules.flatMap(({ itemKey, name, terms, broadTerms = [] }) =>
-    [name, ...terms, ...broadTerms].map((term) => ({ itemKey, term })),
+/** Stock fuse.js over all of our own names and terms in one language. */
+export function createFuseBaseline(vocabulary: Vocabulary, language: Language): Baseline {
+  const entries = [...vocabulary.names[language]].flatMap(
+    ([itemKey, { name, terms, broadTerms }]) =>
+      [name, ...terms, ...broadTerms].map((term) => ({ itemKey, term })),
   );
   const fuse = new Fuse(entries, { keys: ['term'], includeScore: true });
 
