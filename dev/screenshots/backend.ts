@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Language, Region, RuleSet } from '@binocle/common';
 import { serve } from '../../server/serve.ts';
 import { readSettings } from '../../server/settings.ts';
+import { seedSamplePoints } from '../sampleData/seedSamplePoints.ts';
 
 export type Backend = {
   url: string;
@@ -12,8 +13,9 @@ export type Backend = {
 
 const NO_MODEL = 'Screenshots load no model. A scene says what it sees with modelSees().';
 
-/** The real server with the real rules, less the photo model. */
+/** The real server with the real rules and sample drop-off points, less the photo model. */
 export async function startBackend(dataDir: string): Promise<Backend> {
+  await seedSamplePoints(dataDir);
   const { port, stop } = await serve({
     settings: readSettings({ PORT: '0', DATA_DIR: dataDir }),
     identifier: {
