@@ -5,11 +5,14 @@ import { GUTTER, MIN_TARGET, RADIUS } from '../../constants/theme.ts';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useRegion } from '../../hooks/useSettings.ts';
 import { themedStyles } from '../../hooks/useTheme.ts';
+import { FittedText } from '../base/FittedText.tsx';
 import { IconButton } from '../base/IconButton.tsx';
 import { ControlIcon } from '../base/Icons.tsx';
 import { LogoTile } from '../base/LogoTile.tsx';
-import { Text } from '../base/Text.tsx';
 import { Touchable } from '../base/Touchable.tsx';
+
+/** The gutters, the logo, the gear, and the chip's own icons and padding. */
+const NAME_INSET = 2 * (GUTTER + MIN_TARGET) + 78;
 
 export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
@@ -26,9 +29,9 @@ export function HomeHeader(): ReactNode {
         style={styles.chip}
       >
         <ControlIcon name="map-pin" size={16} colour="action" />
-        <Text variant="label" numberOfLines={2} style={styles.name}>
+        <FittedText variant="label" inset={NAME_INSET} numberOfLines={2} style={styles.name}>
           {region.name}
-        </Text>
+        </FittedText>
         <ControlIcon name="chevron-down" size={16} colour="inkSoft" />
       </Touchable>
       <IconButton
@@ -60,5 +63,5 @@ const useStyles = themedStyles(({ colours }) => ({
     borderColor: colours.hairline,
     backgroundColor: colours.card,
   },
-  name: { flex: 1, marginLeft: 8, lineHeight: 18 },
+  name: { flex: 1, marginLeft: 8 },
 }));
