@@ -83,9 +83,7 @@ export function borrowGrammar(lexicon: Lexicon, lender: Lexicon): Lexicon {
   return {
     ...lexicon,
     knows: (word) => lexicon.knows(word) || lender.findMeaning([word]) !== undefined,
-    findMeaning: (phrase) =>
-      lexicon.findMeaning(phrase) ??
-      (lexicon.findTerms(phrase).length > 0 ? undefined : lender.findMeaning(phrase)),
+    findMeaning: (phrase) => lexicon.findMeaning(phrase) ?? lender.findMeaning(phrase),
   };
 }
 
