@@ -78,6 +78,10 @@ export function createLexicon(items: NamedItem[], language: Language): Lexicon {
   };
 }
 
+export function endsInWord({ spelling }: Term, word: string, { grammar }: Lexicon): boolean {
+  return grammar.stem(spelling).endsWith(grammar.stem(word));
+}
+
 /** A newcomer writes "empty Joghurtbecher": the thing in one language and the rest in another. */
 export function borrowGrammar(lexicon: Lexicon, lender: Lexicon): Lexicon {
   return {

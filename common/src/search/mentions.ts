@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import type { KnownWord, Lexicon, Term } from './lexicon.ts';
+import { endsInWord, type KnownWord, type Lexicon, type Term } from './lexicon.ts';
 import { CERTAINTY } from './weights.ts';
 import { describesItem, type Word } from './words.ts';
 
@@ -14,10 +14,9 @@ export function findMentions(words: Word[], head: Word, lexicon: Lexicon): Menti
   const inOrder = keepLongest(runsOf(words).map((run) => toMention(run, lexicon)));
 
   // "Jar with a lid" is no "jar lid": a term made of scattered words must end in the head.
-  const { stem } = lexicon.grammar;
   const scattered = scatteredPhrasesOf(words, head)
     .map((phrase) => toMention(phrase, lexicon))
-    .filter(({ terms }) => terms.some(({ spelling }) => stem(spelling).endsWith(stem(head.text))));
+    .filter(({ terms }) => terms.some((term) => endsInWord(term, head.text, lexicon)));
 
   // In "bottle of bleach" the bleach still counts, though "bleach bottle" is a term.
   const afterHead = inOrder.filter((mention) =>

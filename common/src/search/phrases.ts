@@ -1,4 +1,4 @@
-import type { Lexicon } from './lexicon.ts';
+import { endsInWord, type Lexicon } from './lexicon.ts';
 import type { Meaning } from './meanings.ts';
 import { CERTAINTY } from './weights.ts';
 import { describesItem, type Word } from './words.ts';
@@ -10,21 +10,26 @@ const isTerm = (words: Word[], lexicon: Lexicon): boolean =>
 export function findHead(words: Word[], lexicon: Lexicon): Word | undefined {
   for (const clause of splitAt(['link'], words)) {
     const phrases = splitAt(['conjunction'], clause);
-    const heads = phrases.map((phrase) => findHeadOfPhrase(phrase, lexicon));
-    const first = heads.find((head) => head !== undefined);
-    if (!first) continue;
-
-    // In "milk and juice cartons", the milk is a carton too.
-    const shared = heads.find(
-      (head, at) =>
-        head &&
-        head !== first &&
-        head !== phrases[at]?.find(describesItem) &&
-        isTerm([first, head], lexicon),
-    );
-    return shared ?? first;
+    const [first] = phrases.flatMap((phrase) => findHeadOfPhrase(phrase, lexicon) ?? []);
+    if (first) return findSharedHead(first, phrases, lexicon) ?? first;
   }
   return undefined;
+}
+
+/** In "milk and juice cartons", the milk is a carton too. */
+function findSharedHead(first: Word, phrases: Word[][], lexicon: Lexicon): Word | undefined {
+  const completes = (last: Word): boolean =>
+    lexicon.findTerms([first.text, last.text]).some((term) => endsInWord(term, last.text, lexicon));
+
+  return phrases
+    .filter((phrase) => !phrase.includes(first))
+    .flatMap((phrase) =>
+      phrase
+        .filter(({ meaning }) => !meaning)
+        .slice(1)
+        .slice(-1),
+    )
+    .find(completes);
 }
 
 /** All 8 languages put the thing last in its name, but other words may follow: "the shoe BOX is wet". */
@@ -37,11 +42,17 @@ function findHeadOfPhrase(phrase: Word[], lexicon: Lexicon): Word | undefined {
   return run.findLast((word) => !word.meaning || (describesItem(word) && isTerm([word], lexicon)));
 }
 
-/** The words that describe the head. In "jar with a metal lid", the metal does not. */
+/**
+ * The words that describe the head. Those before another noun describe that one, as in "jar with a
+ * METAL lid", but a state after it counts, as in "tin with paint RESIDUE".
+ */
 export function qualifiersOf(head: Word, words: Word[]): Word[] {
   return splitAt(['link', 'conjunction'], words).flatMap((phrase) => {
-    const isAboutHead = phrase.includes(head) || phrase.every(({ meaning }) => meaning);
-    return isAboutHead ? phrase : phrase.filter(({ meaning }) => meaning?.role === 'state');
+    const otherNoun = phrase.findLastIndex(({ meaning }) => !meaning);
+    if (phrase.includes(head) || otherNoun === -1) {
+      return phrase.filter((word) => word.meaning && word !== head);
+    }
+    return phrase.slice(otherNoun).filter(({ meaning }) => meaning?.role === 'state');
   });
 }
 

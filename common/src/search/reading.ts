@@ -39,7 +39,8 @@ function readWordByWord(text: string, lexicon: Lexicon, catalogue: Catalogue): R
   const head = findHead(words, lexicon);
   if (!head) return NONSENSE;
 
-  const mentions = dropMereQualifiers(findMentions(words, head, lexicon), head);
+  const qualifiers = qualifiersOf(head, words);
+  const mentions = dropMereQualifiers(findMentions(words, head, lexicon), qualifiers);
   const certaintyOf = (word: Word): number =>
     mentions.find((mention) => mention.words.includes(word))?.certainty ??
     (word.meaning ? word.certainty : 0);
@@ -49,7 +50,7 @@ function readWordByWord(text: string, lexicon: Lexicon, catalogue: Catalogue): R
 
   const details = mentions.filter((mention) => !mention.words.includes(head));
   const surroundings = {
-    qualifiers: qualifiersOf(head, words),
+    qualifiers,
     items: details.flatMap((detail) => itemsOf(detail, catalogue)),
   };
   const weighed = mentions.map((mention) => {
@@ -79,9 +80,7 @@ function readWordByWord(text: string, lexicon: Lexicon, catalogue: Catalogue): R
 const isDoubtful = ({ certainty }: Mention): boolean => certainty <= CERTAINTY.doubtfulTypo;
 
 /** In "glass jar" the glass is only a substance. In "glass thingummy" it is all that is known. */
-function dropMereQualifiers(mentions: Mention[], head: Word): Mention[] {
-  const ofThings = mentions.filter((mention) =>
-    mention.words.some((word) => word === head || !word.meaning),
-  );
+function dropMereQualifiers(mentions: Mention[], qualifiers: Word[]): Mention[] {
+  const ofThings = mentions.filter(({ words }) => words.some((word) => !qualifiers.includes(word)));
   return ofThings.every(isDoubtful) ? mentions : ofThings;
 }

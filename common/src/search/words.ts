@@ -5,8 +5,8 @@ import type { Meaning } from './meanings.ts';
 import { recognise, type Piece } from './spelling.ts';
 
 const LONGEST_GRAMMAR_PHRASE = 3;
-const PUNCTUATION = /[,;:()?!]|\s[-–]\s/;
-const CONJUNCTION_SIGNS = /[/&+]/;
+const PUNCTUATION = /[;:()?!]|\s[-–]\s/;
+const CONJUNCTION_SIGNS = /[,/&+]/;
 
 const OPPOSITES: Partial<Record<State, State>> = {
   empty: 'not_empty',

@@ -122,6 +122,10 @@ test('a harmless reading is not sure beside a hazardous one', () => {
   });
 });
 
+test('a battery that is only mentioned keeps the answer unsure', () => {
+  expect(identify('teddy with a battery hatch').sure).toBe(false);
+});
+
 test.each(['asdfgh', 'hello world', 'lorem ipsum dolor', '12345', '🙂🙃', 'where is it'])(
   '"%s" is none',
   (text) => {
