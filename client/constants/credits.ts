@@ -7,6 +7,13 @@ type Credit = {
   url: string;
 };
 
+export const OPEN_STREET_MAP: Credit = {
+  use: 'openStreetMap',
+  notice: '© OpenStreetMap contributors',
+  licence: 'Open Database License (ODbL)',
+  url: 'https://www.openstreetmap.org/copyright',
+};
+
 /** Notices are in the words that their licences ask for, so they are not translated. */
 export const CREDITS: Credit[] = [
   {
@@ -16,12 +23,7 @@ export const CREDITS: Credit[] = [
     licence: 'geoboundaries.org',
     url: 'https://www.geoboundaries.org',
   },
-  {
-    use: 'openStreetMap',
-    notice: '© OpenStreetMap contributors',
-    licence: 'Open Database License (ODbL)',
-    url: 'https://www.openstreetmap.org/copyright',
-  },
+  OPEN_STREET_MAP,
   {
     use: 'postcodes',
     notice:

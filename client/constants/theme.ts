@@ -33,7 +33,7 @@ export type Hue = 'action' | 'info' | 'caution' | 'danger';
 export type Theme = {
   dark: boolean;
   colours: Colours;
-  shadows: Partial<Record<'card' | 'button' | 'hero' | 'sheet', string>>;
+  shadows: Partial<Record<'card' | 'button' | 'hero' | 'sheet' | 'marker', string>>;
 };
 
 export const LIGHT_THEME: Theme = {
@@ -44,6 +44,7 @@ export const LIGHT_THEME: Theme = {
     button: '0 8px 16px rgba(34, 197, 94, 0.2)',
     hero: '0 10px 20px rgba(34, 197, 94, 0.2)',
     sheet: '0 10px 20px rgba(0, 0, 0, 0.1)',
+    marker: '0 2px 4px rgba(0, 0, 0, 0.25)',
   },
 };
 

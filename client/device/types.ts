@@ -1,5 +1,5 @@
-import type { CategoryId, Position } from '@binocle/common';
-import type { ComponentType, Ref } from 'react';
+import type { Position } from '@binocle/common';
+import type { ComponentType, ReactElement, Ref } from 'react';
 
 /** All that the app needs of a phone. The entry point hands one in. */
 export type Device = {
@@ -67,6 +67,8 @@ export type PositionResult =
   { status: 'found'; position: Position } | { status: 'denied' | 'switched_off' | 'no_fix' };
 
 export type Locator = {
+  /** Shows no prompt. */
+  hasPermission: () => Promise<boolean>;
   /** Asks for permission if need be, and gives up by itself when no fix comes. */
   findPosition: () => Promise<PositionResult>;
 };
@@ -100,18 +102,22 @@ export type Links = {
 
 export type MapViewport = { centre: Position; zoom: number };
 
-export type MapMarker = { id: string; position: Position; label: string } & (
-  | { type: 'pin'; categoryId: CategoryId; colourHex: string | null; selected: boolean }
-  | { type: 'cluster'; count: number }
-);
+/** The map only places `view`, with its middle on the position. */
+export type MapMarker = { id: string; position: Position; isOnTop: boolean; view: ReactElement };
 
+/** The map fills its parent. */
 export type MapViewProps = {
   /** The map moves here whenever this changes. */
   viewport: MapViewport;
+  /** A viewport's centre is the middle of what these leave free. */
+  insets: { top: number; bottom: number };
+  /** The map's logo and attribution stay above the sheet. */
+  sheetHeight: number;
   markers: MapMarker[];
-  userPosition: Position | null;
   dark: boolean;
-  onMarkerPress: (marker: MapMarker) => void;
+  /** A tap beside the markers. */
+  onPress: () => void;
+  /** The map has come to rest. */
   onViewportChange: (viewport: MapViewport) => void;
   onLoadError: () => void;
 };

@@ -11,6 +11,7 @@ import {
   firstSettings,
   type SettingsStore,
 } from '../storage/settingsStore.ts';
+import { createDropOffService, type DropOffService } from './dropOffService.ts';
 import { createFeedbackService, type FeedbackService } from './feedbackService.ts';
 import { createHistoryService, type HistoryService } from './historyService.ts';
 import { createIdentify, type Identify } from './identifyService.ts';
@@ -27,6 +28,7 @@ export type Services = {
   ruleSets: RuleSetService;
   history: HistoryService;
   feedback: FeedbackService;
+  dropOff: DropOffService;
   identify: Identify;
   deleteAllLocalData: () => Promise<void>;
 };
@@ -63,6 +65,7 @@ export function createServices(device: Device): Services {
     ruleSets,
     history,
     feedback: createFeedbackService(api, connection, device.newUuid),
+    dropOff: createDropOffService(api),
     identify: createIdentify({ api, photos: device.photos, ruleSets, history, i18n }),
     deleteAllLocalData,
   };

@@ -4,6 +4,7 @@ import { chooseCamera } from './camera.ts';
 import { openDatabase } from './database.ts';
 import { links } from './links.ts';
 import { location } from './location.ts';
+import { chooseMap } from './map/chooseMap.ts';
 import { network } from './network.ts';
 import { photos } from './photos.ts';
 import { showSystemSheet } from './systemSheet.ts';
@@ -32,6 +33,6 @@ export async function createBrowserDevice(): Promise<Device> {
     links,
     share: (text) => showSystemSheet('A phone opens its share sheet with:', text),
     haptic: () => {},
-    MapView: null,
+    MapView: chooseMap(),
   };
 }

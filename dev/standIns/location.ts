@@ -1,6 +1,8 @@
 import type { Locator } from '../../client/device/types.ts';
 
 export const location: Locator = {
+  hasPermission: async () =>
+    (await navigator.permissions.query({ name: 'geolocation' })).state === 'granted',
   findPosition: () =>
     new Promise((resolve) => {
       navigator.geolocation.getCurrentPosition(

@@ -9,6 +9,7 @@ import type { Scan } from '../../storage/scanTable.ts';
 import { Button } from '../base/Button.tsx';
 import { ErrorNotice } from '../base/Notice.tsx';
 import { Section } from '../base/Section.tsx';
+import { FindDropOffButton } from '../map/FindDropOffButton.tsx';
 
 export function AnswerActions({ scan }: { scan: Scan }): ReactNode {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function AnswerActions({ scan }: { scan: Scan }): ReactNode {
 
   return (
     <Section>
+      <FindDropOffButton answer={scan.answer} />
       {sharing.isError && <ErrorNotice text={t('answer.shareFailed')} />}
       <View style={styles.pair}>
         <Button

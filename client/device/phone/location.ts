@@ -7,6 +7,8 @@ const FIX_TIMEOUT_MS = 10_000;
 const RECENT_FIX = { maxAge: 2 * 60_000, requiredAccuracy: 200 };
 
 export const location: Locator = {
+  hasPermission: async () => (await Location.getForegroundPermissionsAsync()).granted,
+
   async findPosition() {
     // Checked first, because iOS reports location that is switched off as denied.
     if (!(await Location.hasServicesEnabledAsync())) return { status: 'switched_off' };

@@ -4,6 +4,7 @@ import { location } from '../../device/phone/location.ts';
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   hasServicesEnabledAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
@@ -25,6 +26,14 @@ beforeEach(() => {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
   Location.getCurrentPositionAsync.mockResolvedValue(fixAt(BERLIN));
+});
+
+test('checking the permission shows no prompt', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+  Location.requestForegroundPermissionsAsync.mockClear();
+
+  expect(await location.hasPermission()).toBe(false);
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('a fix from a minute ago is used as it is', async () => {

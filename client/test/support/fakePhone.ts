@@ -60,7 +60,7 @@ export function createFakePhone({ serverUrl = '', jpeg = Buffer.alloc(0) } = {})
       list: async () => [...thumbnails.keys()],
       remove: async (fileName) => thumbnails.delete(fileName),
     },
-    location: { findPosition: jest.fn(async () => ({ status: 'denied' })) },
+    location: { hasPermission: async () => false, findPosition: jest.fn(async () => ({ status: 'denied' })) },
     database,
     settingsStorage: {
       getItem: (key) => storage.get(key) ?? null,
