@@ -115,8 +115,6 @@ export type MapViewProps = {
   sheetHeight: number;
   markers: MapMarker[];
   dark: boolean;
-  /** A tap beside the markers. */
-  onPress: () => void;
   /** The map has come to rest. */
   onViewportChange: (viewport: MapViewport) => void;
   onLoadError: () => void;

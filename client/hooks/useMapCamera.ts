@@ -6,14 +6,14 @@ import type { DropOffSearch } from './useDropOffSearch.ts';
 
 const TOWN_ZOOM = 12;
 const STREET_ZOOM = 15;
-const PLACES_IN_VIEW = 6;
+const PLACES_IN_VIEW = 3;
 const STRAYED_KM = 2;
 
 export type MapCamera = {
   /** Where the app last sent the map. */
   target: MapViewport;
   /** Where the map is, after any panning. */
-  current: MapViewport;
+  viewport: MapViewport;
   hasLeftOrigin: boolean;
   moveTo: (viewport: MapViewport) => void;
   noteViewport: (viewport: MapViewport) => void;
@@ -24,25 +24,25 @@ export function useMapCamera(search: DropOffSearch, reachPx: number): MapCamera 
   const { places, chosen, radiusKm } = search;
   const { centre } = search.origin;
   const [target, setTarget] = useState({ centre, zoom: TOWN_ZOOM });
-  const [current, setCurrent] = useState(target);
+  const [viewport, setViewport] = useState(target);
 
-  function moveTo(viewport: MapViewport): void {
-    setTarget(viewport);
-    setCurrent(viewport);
+  function moveTo(next: MapViewport): void {
+    setTarget(next);
+    setViewport(next);
   }
 
   const reachKm = places && (places.slice(0, PLACES_IN_VIEW).at(-1)?.distanceKm ?? radiusKm);
   const frameSearch = useEffectEvent(() => {
-    const zoom = reachKm === null ? current.zoom : zoomToSpan(centre, reachKm, reachPx);
+    const zoom = reachKm === null ? viewport.zoom : zoomToSpan(centre, reachKm, reachPx);
     moveTo({ centre, zoom: Math.min(zoom, STREET_ZOOM) });
   });
   useEffect(() => frameSearch(), [centre, reachKm]);
 
   const showChosen = useEffectEvent(() => {
-    if (chosen) moveTo({ centre: chosen, zoom: Math.max(current.zoom, STREET_ZOOM) });
+    if (chosen) moveTo({ centre: chosen, zoom: Math.max(viewport.zoom, STREET_ZOOM) });
   });
   useEffect(() => showChosen(), [chosen?.id]);
 
-  const hasLeftOrigin = haversineKm(centre, current.centre) > STRAYED_KM;
-  return { target, current, hasLeftOrigin, moveTo, noteViewport: setCurrent };
+  const hasLeftOrigin = haversineKm(centre, viewport.centre) > STRAYED_KM;
+  return { target, viewport, hasLeftOrigin, moveTo, noteViewport: setViewport };
 }

@@ -1,11 +1,6 @@
-import type { Day } from 'date-fns';
 import { useTranslation } from 'react-i18next';
-import { DATE_LOCALES } from '../locales/languages.ts';
 import { wordOpeningHours } from '../utils/openingHours.ts';
 import type { Place } from '../utils/places.ts';
-import { useSetting } from './useSettings.ts';
-
-const DAYS: Day[] = [0, 1, 2, 3, 4, 5, 6];
 
 type PlaceWords = {
   name: (place: Place) => string;
@@ -17,7 +12,6 @@ type PlaceWords = {
 
 export function usePlaceWords(): PlaceWords {
   const { t } = useTranslation();
-  const { localize } = DATE_LOCALES[useSetting('language')];
 
   return {
     name: ({ name, type }) => name || t(`map.placeType.${type}`),
@@ -34,11 +28,6 @@ export function usePlaceWords(): PlaceWords {
         : categories.map((id) => t(`category.${id}`)).join(', '),
 
     hours: (openingHours) =>
-      wordOpeningHours(openingHours, {
-        weekdaysFromSunday: DAYS.map((day) => localize.day(day, { width: 'abbreviated' })),
-        always: t('map.hours.always'),
-        closed: t('map.hours.closed'),
-        holidays: t('map.hours.holidays'),
-      }),
+      wordOpeningHours(openingHours, t('map.hours.notation', { returnObjects: true })),
   };
 }

@@ -1,6 +1,6 @@
 import { DEFAULT_RADIUS_KM, type Position, type Region } from '@binocle/common';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useDevice } from '../device/DeviceProvider.tsx';
 import type { PositionResult } from '../device/types.ts';
 import { kmOutside } from '../utils/mapGeometry.ts';
@@ -29,16 +29,17 @@ export function useSearchOrigin(region: Region): SearchOrigin {
   const { mutate, data, isPending, reset } = useMutation({
     mutationFn: async ({ mayAsk }: { mayAsk: boolean }) =>
       mayAsk || (await location.hasPermission()) ? location.findPosition() : null,
-    onSettled(result) {
-      setIsSettled(true);
-      if (result?.status !== 'found') return;
-      setUserPosition(result.position);
-      setOrigin({ source: 'user', centre: result.position });
-    },
   });
-  useEffect(() => mutate({ mayAsk: false }), [mutate]);
+  const onSettled = useCallback((result: PositionResult | null | undefined) => {
+    setIsSettled(true);
+    if (result?.status !== 'found') return;
+    setUserPosition(result.position);
+    setOrigin({ source: 'user', centre: result.position });
+  }, []);
+  useEffect(() => mutate({ mayAsk: false }, { onSettled }), [mutate, onSettled]);
 
   function choose(chosen: Origin): void {
+    // A fix that comes late must not undo the choice.
     reset();
     setIsSettled(true);
     setOrigin(chosen);
@@ -51,7 +52,7 @@ export function useSearchOrigin(region: Region): SearchOrigin {
     isFarFromRegion: kmOutside(region, origin.centre) > DEFAULT_RADIUS_KM,
     userPosition,
     problem: data && data.status !== 'found' ? data.status : null,
-    moveToUser: () => mutate({ mayAsk: true }),
+    moveToUser: () => mutate({ mayAsk: true }, { onSettled }),
     moveToRegion: () => choose(centreOf(region)),
     moveTo: (centre) => choose({ source: 'map', centre }),
   };

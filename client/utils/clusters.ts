@@ -3,7 +3,7 @@ import Supercluster from 'supercluster';
 import type { MapViewport } from '../device/types.ts';
 import type { Place } from './places.ts';
 
-const CLUSTER_RADIUS_PX = 52;
+const CLUSTER_RADIUS_PX = 40;
 /** Each marker is a native view, and Mapbox advises no more than about this many. */
 const MAX_MARKERS = 100;
 

@@ -5,11 +5,12 @@ import {
   type Bin,
   type CategoryId,
   type DropOffPoint,
+  type MaterialId,
   type Position,
   type Region,
 } from '@binocle/common';
 import type { Strings } from '../locales/resources.ts';
-import { acceptanceOfItem, isRecyclingCentre } from './dropOffMatch.ts';
+import { acceptanceOfItem, isRecyclingCentre, materialToFind } from './dropOffMatch.ts';
 import { kmOutside } from './mapGeometry.ts';
 
 type PlaceType = keyof Strings['map']['placeType'];
@@ -22,7 +23,7 @@ export type Place = DropOffPoint & {
   look: Pick<Bin, 'categoryId' | 'colourHex'>;
 };
 
-type Search = {
+export type PlaceSearch = {
   centre: Position;
   categoryId: CategoryId | null;
   answer: Answer | null;
@@ -39,12 +40,14 @@ const TYPES_BY_CATEGORY: Partial<Record<CategoryId, PlaceType>> = {
 };
 
 /** Nearest first, less the points that are known not to take the answer's item. */
-export function toPlaces(points: DropOffPoint[], search: Search): Place[] {
+export function toPlaces(points: DropOffPoint[], search: PlaceSearch): Place[] {
+  const wanted = search.answer && materialToFind(search.answer);
   return points
     .map((point) => ({ point, acceptance: acceptanceAt(point, search.answer) }))
     .filter(({ acceptance }) => acceptance !== 'no')
     .map(({ point, acceptance }) => ({
       ...point,
+      materials: putFirst(point.materials, wanted),
       type: typeOf(point),
       distanceKm: haversineKm(search.centre, point),
       checkFirst: acceptance === 'unknown',
@@ -56,6 +59,12 @@ export function toPlaces(points: DropOffPoint[], search: Search): Place[] {
 function acceptanceAt(point: DropOffPoint, answer: Answer | null): Acceptance {
   if (answer) return acceptanceOfItem(point, answer);
   return isRecyclingCentre(point) && point.materials.length === 0 ? 'unknown' : 'yes';
+}
+
+/** A row has room for only the first few materials. */
+function putFirst(materials: MaterialId[], wanted: MaterialId | null): MaterialId[] {
+  if (!wanted || !materials.includes(wanted)) return materials;
+  return [wanted, ...materials.filter((id) => id !== wanted)];
 }
 
 function typeOf(point: DropOffPoint): PlaceType {
@@ -70,7 +79,7 @@ function mainCategoryOf(point: DropOffPoint): CategoryId {
   return first && !isRecyclingCentre(point) ? first : 'dropoff_other';
 }
 
-function lookOf(point: DropOffPoint, search: Search): Place['look'] {
+function lookOf(point: DropOffPoint, search: PlaceSearch): Place['look'] {
   const categoryId =
     point.categories.find((id) => id === search.categoryId) ?? mainCategoryOf(point);
   // Elsewhere the same colour may mean another bin.
@@ -79,7 +88,7 @@ function lookOf(point: DropOffPoint, search: Search): Place['look'] {
   return { categoryId, colourHex: bin?.colourHex ?? null };
 }
 
-function findBin(categoryId: CategoryId, { answer, bins }: Search): Bin | undefined {
+function findBin(categoryId: CategoryId, { answer, bins }: PlaceSearch): Bin | undefined {
   if (answer?.categoryId === categoryId) return answer.bin;
   const candidates = bins.filter((bin) => bin.categoryId === categoryId);
   return candidates.find((bin) => bin.requiresDropoff) ?? candidates[0];

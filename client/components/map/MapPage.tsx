@@ -20,7 +20,7 @@ const BAR_PADDING = 12;
 /** How much of the screen's height the list takes at rest. */
 const LIST_SHARE = 0.46;
 /** The most that a place's sheet can take and leave its pin in view. */
-const PLACE_SHARE = 0.6;
+const PLACE_SHARE = 0.58;
 /** The strip of map that the tallest sheet leaves, for the logo and attribution. */
 const CREDITS_HEIGHT = 48;
 
@@ -57,7 +57,6 @@ export function MapPage({ search, chips, MapView, onLoadError }: Props): ReactNo
           sheetHeight={hasList && !chosen ? insets.bottom : fittedHeight}
           markers={markers}
           dark={dark}
-          onPress={search.closePlace}
           onViewportChange={camera.noteViewport}
           onLoadError={onLoadError}
         />
@@ -72,7 +71,7 @@ export function MapPage({ search, chips, MapView, onLoadError }: Props): ReactNo
           variant="second"
           icon="search"
           label={t('map.searchHere')}
-          onPress={() => search.origin.moveTo(camera.current.centre)}
+          onPress={() => search.origin.moveTo(camera.viewport.centre)}
           style={[styles.searchHere, { top: insets.top }]}
         />
       )}

@@ -21,6 +21,8 @@ const ZOOM_MARGIN = 0.25;
 /** The pins, the clusters and the user's dot, for whichever map draws them. */
 export function useMarkers(search: DropOffSearch, camera: MapCamera): MapMarker[] {
   const spotsAround = useMemo(() => createClusterer(search.places ?? []), [search.places]);
+  const { viewport } = camera;
+  const spots = useMemo(() => spotsAround(viewport), [spotsAround, viewport]);
 
   function toMarker(spot: Spot): MapMarker {
     const { id, position } = spot;
@@ -41,7 +43,7 @@ export function useMarkers(search: DropOffSearch, camera: MapCamera): MapMarker[
     return { id, position, isOnTop: isChosen, view };
   }
 
-  const markers = spotsAround(camera.current).map(toMarker);
+  const markers = spots.map(toMarker);
   const { userPosition } = search.origin;
   if (!userPosition) return markers;
   return [{ id: 'user', position: userPosition, isOnTop: false, view: <UserDot /> }, ...markers];

@@ -2,13 +2,16 @@ import { MAX_DROPOFF_POINTS, MAX_RADIUS_KM } from '@binocle/common';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER } from '../../constants/theme.ts';
 import type { DropOffSearch } from '../../hooks/useDropOffSearch.ts';
 import { useListTop } from '../../hooks/useListTop.ts';
+import { themedStyles } from '../../hooks/useTheme.ts';
 import type { Place } from '../../utils/places.ts';
 import { Button } from '../base/Button.tsx';
-import { Footer, useScrollProps } from '../base/Page.tsx';
+import { useScrollProps } from '../base/Page.tsx';
 import { Credits, creditsOf, namesOpenStreetMap } from './Credits.tsx';
 import { OriginNotice } from './OriginNotice.tsx';
 import { PlaceRow } from './PlaceRow.tsx';
@@ -22,6 +25,8 @@ type Props = {
 
 export function PlaceList({ search, places, hasMap }: Props): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   const scrollProps = useScrollProps();
   const list = useListTop<Place>(search.origin.problem ?? '');
   const canWiden = search.radiusKm < MAX_RADIUS_KM && places.length < MAX_DROPOFF_POINTS;
@@ -56,19 +61,25 @@ export function PlaceList({ search, places, hasMap }: Props): ReactNode {
         }
       />
       {pinned.length > 0 && (
-        <Footer>
+        <View style={[styles.pinned, { paddingBottom: bottom }]}>
           <Credits credits={pinned} />
-        </Footer>
+        </View>
       )}
     </>
   );
 }
 
 function RowDivider(): ReactNode {
-  return <Divider bold style={styles.pastTile} />;
+  return <Divider bold style={useStyles().pastTile} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colours }) => ({
   end: { gap: 16, paddingTop: 12 },
   pastTile: { marginLeft: 60 },
-});
+  pinned: {
+    paddingHorizontal: GUTTER,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderColor: colours.hairline,
+  },
+}));

@@ -47,7 +47,6 @@ function StartedMap({
   sheetHeight,
   markers,
   dark,
-  onPress,
   onViewportChange,
   onLoadError,
 }: MapViewProps): ReactNode {
@@ -84,7 +83,6 @@ function StartedMap({
       pitchEnabled={false}
       // Android's SurfaceView does not fade or slide with the screen that holds it.
       surfaceView={false}
-      onPress={() => onPress()}
       onMapIdle={({ properties: { center, zoom } }) => {
         const [lng, lat] = center as [number, number];
         onViewportChange({ centre: { lat, lng }, zoom });

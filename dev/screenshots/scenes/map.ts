@@ -1,4 +1,5 @@
 import type { DropOffPoint } from '@binocle/common';
+import type { Locator } from 'playwright-core';
 import { OPEN_STREET_MAP } from '../../../client/constants/credits.ts';
 import type { Scene } from '../scene.ts';
 import type { Stage } from '../stage.ts';
@@ -14,6 +15,19 @@ async function findDropOff(stage: Stage, itemKey: string): Promise<void> {
   await stage.modelSees({ [itemKey]: 0.95 });
   await stage.describe(itemKey);
   await stage.tap('map.find');
+}
+
+async function drag(
+  { page }: Stage,
+  from: Locator,
+  rightPx: number,
+  downPx: number,
+): Promise<void> {
+  await from.hover({ position: { x: 8, y: 8 } });
+  const { x, y } = await from.evaluate((element) => element.getBoundingClientRect());
+  await page.mouse.down();
+  await page.mouse.move(x + rightPx, y + downPx, { steps: 5 });
+  await page.mouse.up();
 }
 
 async function relaunchWithMap({ page }: Stage, map: 'none' | 'broken'): Promise<void> {
@@ -66,8 +80,17 @@ export const scenes: Scene[] = [
     name: 'map-pulled-up',
     async play(stage) {
       await findDropOff(stage, 'battery');
-      await stage.tap('map.showList');
-      await stage.find('Sample battery box 1').waitFor();
+      await stage.find(/^Sample/).waitFor();
+      await drag(stage, stage.page.getByRole('heading'), 0, -200);
+      await stage.waitFor('map.showMap');
+    },
+  },
+  {
+    name: 'map-panned',
+    async play(stage) {
+      await findDropOff(stage, 'paint');
+      await drag(stage, stage.find(stage.t('map.pin', { name: 'Sample waste yard' })), 90, 40);
+      await stage.waitFor('map.searchHere');
     },
   },
   {

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '../../../client/components/base/IconButton.tsx';
 import { Text } from '../../../client/components/base/Text.tsx';
@@ -22,7 +22,6 @@ export function StandInMap({
   sheetHeight,
   markers,
   dark,
-  onPress,
   onViewportChange,
 }: MapViewProps): ReactNode {
   const styles = useStyles();
@@ -52,9 +51,8 @@ export function StandInMap({
         onLayout={({ nativeEvent: { layout } }) => setSize({ x: layout.width, y: layout.height })}
         style={styles.map}
       >
-        <Pressable aria-hidden onPress={onPress} style={StyleSheet.absoluteFill}>
-          <Streets viewport={shown} middle={middle} size={size} dark={dark} />
-        </Pressable>
+        <Streets viewport={shown} middle={middle} size={size} dark={dark} />
+
         {markers.map(({ id, position, isOnTop, view }) => {
           const { x, y } = toPixel(position, shown.zoom);
           const left = middle.x + x - centre.x;

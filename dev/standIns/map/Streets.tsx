@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { MapViewport } from '../../../client/device/types.ts';
 import { toPixel, type Pixel } from './projection.ts';
 
 const LIGHT = { street: '#FFFFFF', block: '#E4EAF1', park: '#CDEBD5', water: '#C5DFF8' };
 const DARK = { street: '#222E42', block: '#111A2C', park: '#122B26', water: '#10284A' };
 
-const SMALLEST_BLOCK_PX = 56;
+const SMALLEST_BLOCK_PX = 44;
+const TILT_RADIANS = -0.3;
 const BLOCKS_BETWEEN_AVENUES = 4;
 
 type Props = { viewport: MapViewport; middle: Pixel; size: Pixel; dark: boolean };
@@ -15,12 +16,31 @@ type Props = { viewport: MapViewport; middle: Pixel; size: Pixel; dark: boolean 
 export function Streets({ viewport: { centre, zoom }, middle, size, dark }: Props): ReactNode {
   const palette = dark ? DARK : LIGHT;
   const blockPx = SMALLEST_BLOCK_PX * 2 ** (zoom % 1);
-  const world = toPixel(centre, zoom);
-  const columns = spans(world.x - middle.x, size.x, blockPx * 1.3);
-  const rows = spans(world.y - middle.y, size.y, blockPx);
+  const { x, y } = toPixel(centre, zoom);
+  // The grid is drawn square, then turned about the middle, so it must reach the farthest corner.
+  const reach = Math.hypot(middle.x, Math.max(middle.y, size.y - middle.y));
+  const columns = spans(
+    x * Math.cos(TILT_RADIANS) + y * Math.sin(TILT_RADIANS) - reach,
+    2 * reach,
+    blockPx * 1.5,
+  );
+  const rows = spans(
+    y * Math.cos(TILT_RADIANS) - x * Math.sin(TILT_RADIANS) - reach,
+    2 * reach,
+    blockPx,
+  );
 
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.street }]}>
+    <View
+      style={{
+        left: middle.x - reach,
+        top: middle.y - reach,
+        width: 2 * reach,
+        height: 2 * reach,
+        transform: [{ rotate: `${TILT_RADIANS}rad` }],
+        backgroundColor: palette.street,
+      }}
+    >
       {rows.flatMap((row) =>
         columns.map((column) => (
           <View
@@ -31,7 +51,7 @@ export function Streets({ viewport: { centre, zoom }, middle, size, dark }: Prop
               top: row.start,
               width: column.length,
               height: row.length,
-              borderRadius: 6,
+              borderRadius: 4,
               backgroundColor: palette[groundAt(column.index, row.index)],
             }}
           />
@@ -43,12 +63,12 @@ export function Streets({ viewport: { centre, zoom }, middle, size, dark }: Prop
 
 type Span = { index: number; start: number; length: number };
 
-/** The blocks along one side of the screen, whose edge lies `edgePx` into the world. */
-function spans(edgePx: number, screenPx: number, blockPx: number): Span[] {
+/** The blocks along one side of the grid, whose edge lies `edgePx` into the world. */
+function spans(edgePx: number, sidePx: number, blockPx: number): Span[] {
   const first = Math.floor(edgePx / blockPx);
-  return Array.from({ length: Math.ceil(screenPx / blockPx) + 1 }, (_, step) => {
+  return Array.from({ length: Math.ceil(sidePx / blockPx) + 1 }, (_, step) => {
     const index = first + step;
-    const streetPx = index % BLOCKS_BETWEEN_AVENUES === 0 ? 10 : 3;
+    const streetPx = index % BLOCKS_BETWEEN_AVENUES === 0 ? 9 : 3;
     return { index, start: index * blockPx - edgePx, length: blockPx - streetPx };
   });
 }
