@@ -4,7 +4,7 @@ import type { Placement } from './placeItems.ts';
 import { translate, type Vocabulary } from './vocabulary.ts';
 
 // The server matches on every term. A rule set has each item's first few, to stay under 100 KB.
-const SPELLINGS_IN_ONE_LANGUAGE = 11;
+const SPELLINGS_IN_ONE_LANGUAGE = 7;
 const SPELLINGS_IN_TWO_LANGUAGES = { reader: 4, region: 2 };
 
 /** Who a rule set is worded for. */

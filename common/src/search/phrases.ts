@@ -39,7 +39,15 @@ function findHeadOfPhrase(phrase: Word[], lexicon: Lexicon): Word | undefined {
     run.some((word, at) => !word.meaning && isTerm(run.slice(at), lexicon));
 
   const run = splitAt(['filler'], phrase).find(namesThing) ?? phrase;
-  return run.findLast((word) => !word.meaning || (describesItem(word) && isTerm([word], lexicon)));
+  const nouns = run.filter(
+    (word) => !word.meaning || (describesItem(word) && isTerm([word], lexicon)),
+  );
+  return nouns.findLast((word) => !meansLeftovers(word)) ?? nouns.at(-1);
+}
+
+/** "Bleach leftovers" are bleach, though leftovers alone are food. */
+function meansLeftovers({ meaning }: Word): boolean {
+  return meaning?.role === 'state' && meaning.state === 'not_empty';
 }
 
 /**
