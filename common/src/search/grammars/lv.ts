@@ -10,7 +10,7 @@ const HARMLESS_ADJECTIVES = `vec, jaun, lietot, izlietot, izmantot, valkāt, nev
   novecojuš, nestrādājoš, maz, neliel, sīk, parast, dažād, cit, līdzīg, vis, jebkur, jebkād, kād,
   šād, tād, paredzēt, izgatavot, plān, biez, gar, ciet, mīkst, saus, vārīt, cept, kūpināt, žāvēt,
   saldēt, svaig, saplacināt, salocīt, izlasīt, pārstrādājam, krāsain, balt, meln, pelēk, brūn,
-  sarkan, zil, dzelten, tumš, gaiš, caurspīdīg`;
+  sarkan, zil, dzelten, tumš, gaiš, caurspīdīg, sapuvuš, sarūsējuš`;
 
 const adjectiveForms = HARMLESS_ADJECTIVES.split(',').flatMap((root) =>
   ADJECTIVE_ENDINGS.map((ending) => root + ending),
@@ -48,9 +48,10 @@ export const lv: Grammar = {
     beigušos termiņu, derīguma termiņš, derīguma termiņu, beidzies, beigušos, izdegusi, izdegušu,
     izdegušas, izdegušo, izlādējies, izlādējušās, nestrādā, nedarbojas, zaļš, zaļa, zaļas, zaļais,
     zaļo, rozā, pa, pāriem, termiski apstrādāts, termiski apstrādāta, termiski apstrādāti,
-    termiski apstrādātu, bojājies, bojājušies, sabojājies, sabojājušies`,
+    termiski apstrādātu, bojājies, bojājušies, sabojājies, sabojājušies,
+    sapuvis, sarūsējis, vakardienas, beigušos derīguma termiņu`,
   links: `no, ar, priekš, uz, pēc, par, zem, kam, kurā ir, kurā bija, kurās ir, kas satur, piem,
-    piemēram, tostarp, ieskaitot, t sk, tai skaitā, tajā skaitā`,
+    piemēram, tostarp, ieskaitot, t sk, tai skaitā, tajā skaitā, kuram, kurai, kuriem`,
   conjunctions: 'un, vai, jeb, kā arī',
   destinations: `dzeltenajā, zaļajā, brūnajā, zilajā, melnajā, pelēkajā, parastajā, kopējā,
     bio konteinerā, stikla konteinerā, papīra konteinerā, tekstila konteinerā, iepakojuma konteinerā,
