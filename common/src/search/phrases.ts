@@ -25,7 +25,7 @@ function findSharedHead(first: Word, phrases: Word[][], lexicon: Lexicon): Word 
     .filter((phrase) => !phrase.includes(first))
     .flatMap((phrase) =>
       phrase
-        .filter(({ meaning }) => !meaning)
+        .filter(({ meaning }) => !meaning || meaning.role === first.meaning?.role)
         .slice(1)
         .slice(-1),
     )
@@ -39,8 +39,11 @@ function findHeadOfPhrase(phrase: Word[], lexicon: Lexicon): Word | undefined {
     run.some((word, at) => !word.meaning && isTerm(run.slice(at), lexicon));
 
   const run = splitAt(['filler'], phrase).find(namesThing) ?? phrase;
+  const standsAlone = (word: Word): boolean =>
+    run.every((other) => other === word || other.meaning !== word.meaning);
   const nouns = run.filter(
-    (word) => !word.meaning || (describesItem(word) && isTerm([word], lexicon)),
+    (word) =>
+      !word.meaning || (describesItem(word) && standsAlone(word) && isTerm([word], lexicon)),
   );
   return nouns.findLast((word) => !meansLeftovers(word)) ?? nouns.at(-1);
 }

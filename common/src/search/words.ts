@@ -6,6 +6,7 @@ import { recognise, type Piece } from './spelling.ts';
 
 const LONGEST_GRAMMAR_PHRASE = 3;
 const PUNCTUATION = /[;:()?!]|\s[-–]\s/;
+const HALF_WORD_AND_WHAT_FOLLOWS = /\p{L}+-(?: ?[,/&]| (\p{L}+))/gu;
 const CONJUNCTION_SIGNS = /[,/&+]/;
 
 const OPPOSITES: Partial<Record<State, State>> = {
@@ -39,11 +40,20 @@ export function readWords(text: string, lexicon: Lexicon): Word[] {
     return applyNegations(addMeanings(pieces, lexicon));
   }
 
-  const words = text.split(PUNCTUATION).flatMap((clause) => {
-    const [first = [], ...rest] = clause.split(CONJUNCTION_SIGNS).map(readPart);
-    return [...first, ...rest.flatMap((part) => [mark('conjunction'), ...part]), mark('link')];
-  });
+  const words = dropShortenedCompounds(text, lexicon)
+    .split(PUNCTUATION)
+    .flatMap((clause) => {
+      const [first = [], ...rest] = clause.split(CONJUNCTION_SIGNS).map(readPart);
+      return [...first, ...rest.flatMap((part) => [mark('conjunction'), ...part]), mark('link')];
+    });
   return dropDestination(words, lexicon);
+}
+
+/** "Milch- und Saftkartons" are cartons, so the half word must not be read as milk. */
+function dropShortenedCompounds(text: string, lexicon: Lexicon): string {
+  return text.replace(HALF_WORD_AND_WHAT_FOLLOWS, (both, next?: string) =>
+    !next || lexicon.findMeaning([foldWords(next)])?.role === 'conjunction' ? '' : both,
+  );
 }
 
 /** Cuts "foil GO IN the paper bin" short. With no item before it, "general waste" is the item. */

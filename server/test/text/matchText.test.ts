@@ -70,6 +70,7 @@ describe.each([
     [
       ['jam jar with a metal lid', 'glass_jar'],
       ['milk and juice cartons', 'drink_carton'],
+      ['Sahne-, Milch- und Saftkartons', 'drink_carton', 'de'],
       ['Pizzakarton Altpapier', 'pizza_box', 'de'],
     ],
   ],

@@ -56,7 +56,6 @@ export const et: Grammar = {
   stem: (word) =>
     levelStemEnd(dropEndings(levelConsonants(dropWithEnding(restoreSingularStem(word))))),
   joinsNouns: true,
-  // A genitive before "ja" only starts a compound: "toidu- ja joogipurgid" names no food.
   fillers: `kuhu, kuhugi, kus, kuidas, mis, mida, mille, millisesse, millisse, milline,
     missugusesse, kas, ma, mina, mul, minu, mu, me, meie, meil, sa, oma, see, seda, selle, sellega,
     need, neid, nende, nendega, on, oli, oleks, ole, olla, käib, käivad, läheb, lähevad, läheks,
@@ -84,8 +83,7 @@ export const et: Grammar = {
     läbipaistev, läbipaistvad, värviline, värvilised, värvilisest, värvitu, värvitust, kaanega,
     kaaneta, korgiga, korgita, sildiga, sildita, etiketiga, etiketita, pakendita, potita, mullata,
     kileta, pandiga, pandimärgiga, trükiga, kiletamata, külmunud, tarvik, tarvikud, tarbed, viilud,
-    tükike, tükikesed, toidu ja, joogi ja, piima ja, mahla ja, koore ja, jogurti ja, veini ja,
-    õlle ja, leiva ja, kommi ja, ketšupi ja, majoneesi ja, šampooni ja`,
+    tükike, tükikesed`,
   links: `koos, nt, näiteks, nagu, sh, sealhulgas, kaasa arvatud, millel, milles, millega,
     mille sees`,
   conjunctions: 'ja, ning, või, ega',

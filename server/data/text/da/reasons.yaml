@@ -262,7 +262,7 @@ reason:
     food: En brugt bakke er for fedtet til papirfabrikken, men den nedbrydes sammen med madresterne.
   plastic_bottle:
     recycling: Flasker er lavet af plasttyper, som maskiner let genkender, og som kan smeltes til nye flasker og rør.
-    general: Indsamlingen her tager kun små husholdningsflasker, for større dunke kan have indeholdt kemikalier.
+    general: Flaskeindsamlingen her tager ikke beholdere, der kan have indeholdt olie, sovs eller kemikalier, fordi resterne ødelægger plasten.
   plastic_drink_bottle:
     deposit: Pantflasker er rene nok til at blive til nye drikkeflasker, og du får panten tilbage.
     recycling: Drikkeflasker er lavet af PET, en værdifuld plast, der kan blive til nye flasker eller polyester.
@@ -284,7 +284,7 @@ reason:
     hazardous: Limrester kan indeholde opløsningsmidler, så her behandles emballagen som selve limen.
   printed_paper:
     paper: Fabrikken vasker tryksværten ud, og de samme fibre kan blive til nyt papir fem til syv gange.
-    general: Strimler og limede rygge forsvinder eller sætter sig fast i de maskiner, der sorterer papir her.
+    general: Strimler, blanke overflader og limede rygge giver problemer i de maskiner, der sorterer og opløser papir her.
     hazardous: Pladsen destruerer det ulæst, og det kan en åben papirbeholder ikke love.
   printer_cartridge:
     electrical: De fleste patroner har en chip, og mange kan renses og fyldes igen.

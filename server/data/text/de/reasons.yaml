@@ -262,7 +262,7 @@ reason:
     food: Eine gebrauchte Schachtel ist für die Papierfabrik zu fettig, verrottet aber zusammen mit den Essensresten.
   plastic_bottle:
     recycling: Flaschen bestehen aus Kunststoffen, die Maschinen leicht erkennen und aus denen neue Flaschen und Rohre werden.
-    general: Die Sammlung nimmt hier nur kleine Haushaltsflaschen an, denn in größeren Behältern können Chemikalien gewesen sein.
+    general: Die Flaschensammlung hier nimmt keine Behälter, in denen Öl, Soße oder Chemikalien gewesen sein können, denn die Reste verderben den Kunststoff.
   plastic_drink_bottle:
     deposit: Zurückgegebene Flaschen bleiben sauber genug für neue Getränkeflaschen, und du bekommst dein Pfand zurück.
     recycling: Getränkeflaschen bestehen aus PET. Aus diesem wertvollen Kunststoff werden neue Flaschen oder Polyester.
@@ -284,7 +284,7 @@ reason:
     hazardous: Kleberreste können Lösungsmittel enthalten. Die Verpackung wird hier deshalb wie der Kleber selbst behandelt.
   printed_paper:
     paper: Die Fabrik wäscht die Druckfarbe aus, und aus denselben Fasern wird fünf- bis siebenmal neues Papier.
-    general: Schnipsel und geleimte Rücken gehen hier in den Sortiermaschinen verloren oder bleiben darin hängen.
+    general: Schnipsel, Glanzbeschichtungen und geklebte Buchrücken stören die Maschinen, die hier Papier sortieren und auflösen.
     hazardous: Die Sammelstelle vernichtet die Unterlagen ungelesen. Das kann eine offene Papiertonne nicht versprechen.
   printer_cartridge:
     electrical: Die meisten Patronen haben einen Chip, und viele lassen sich reinigen und neu befüllen.

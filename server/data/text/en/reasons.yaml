@@ -263,7 +263,7 @@ reason:
     food: A used box is too greasy for the paper mill, but it rots down together with the food on it.
   plastic_bottle:
     recycling: Bottles are made of plastics that machines recognise easily, and that can be melted into new bottles and pipes.
-    general: The bottle collection here takes only small household bottles, as bigger containers may have held chemicals.
+    general: The bottle collection here refuses containers that may have held oil, sauce or chemicals, because the residue spoils the plastic.
   plastic_drink_bottle:
     deposit: Returned bottles stay clean enough to hold drinks again, and you get your deposit back.
     recycling: Drink bottles are made of PET, a valuable plastic that can become new bottles or polyester.
@@ -285,7 +285,7 @@ reason:
     hazardous: Traces of glue can hold solvents, so it is treated like the glue itself here.
   printed_paper:
     paper: The mill washes out the ink, and the same fibres can become new paper five to seven times.
-    general: Shreds and glued spines get lost or stuck in the machines that sort paper here.
+    general: Shreds, glossy coatings and glued spines cause trouble for the machines that sort and pulp paper here.
     hazardous: The site destroys it unread, which an open paper bin cannot promise.
   printer_cartridge:
     electrical: Most cartridges have a chip inside, and many can be cleaned and filled again.

@@ -262,7 +262,7 @@ reason:
     food: Kasutatud karp on paberivabrikule liiga rasvane, kuid kõduneb koos sellel oleva toiduga.
   plastic_bottle:
     recycling: Pudelid on plastist, mille masinad kergesti ära tunnevad ja millest saab sulatada uusi pudeleid ja torusid.
-    general: Siin kogutakse ainult väikesi majapidamispudeleid, sest suuremates anumates võis olla kemikaale.
+    general: Siinne pudelikogumine ei võta vastu anumaid, milles võis olla õli, kastet või kemikaale, sest jäägid rikuvad plasti.
   plastic_drink_bottle:
     deposit: Tagastatud pudelid on nii puhtad, et neist saab jälle joogipudeleid, ja sina saad pandi tagasi.
     recycling: Joogipudelid on väärtuslikust PET-plastist, millest saab uusi pudeleid või polüestrit.
@@ -284,7 +284,7 @@ reason:
     hazardous: Liimijääkides võib olla lahusteid, seega käideldakse seda siin nagu liimi ennast.
   printed_paper:
     paper: Vabrik peseb trükivärvi välja ja samadest kiududest saab uut paberit viis kuni seitse korda.
-    general: Ribad ja liimitud seljad lähevad siinsetes paberisortimismasinates kaotsi või jäävad kinni.
+    general: Ribad, läikivad katted ja liimitud seljad häirivad masinaid, mis siin paberit sorteerivad ja massiks teevad.
     hazardous: Kogumiskoht hävitab selle lugemata, mida lahtine paberikonteiner tagada ei saa.
   printer_cartridge:
     electrical: Enamikus kassettides on kiip ning paljusid saab puhastada ja uuesti täita.

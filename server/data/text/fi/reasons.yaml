@@ -262,7 +262,7 @@ reason:
     food: Käytetty laatikko on liian rasvainen paperitehtaalle, mutta se maatuu ruoanjämien mukana.
   plastic_bottle:
     recycling: Koneet tunnistavat pullojen muovit helposti, ja ne voi sulattaa uusiksi pulloiksi ja putkiksi.
-    general: Pullokeräykseen käyvät täällä vain pienet kodin pullot, sillä isommissa astioissa on voinut olla kemikaaleja.
+    general: Täällä pullonkeräys ei ota vastaan astioita, joissa on voinut olla öljyä, kastiketta tai kemikaaleja, koska jäämät pilaavat muovin.
   plastic_drink_bottle:
     deposit: Palautetut pullot pysyvät niin puhtaina, että ne kelpaavat uusiin juomapulloihin, ja saat panttisi takaisin.
     recycling: Juomapullot ovat arvokasta PET-muovia, josta voi tehdä uusia pulloja tai polyesteriä.
@@ -284,7 +284,7 @@ reason:
     hazardous: Liimajäämissä voi olla liuottimia, joten se käsitellään täällä kuten itse liima.
   printed_paper:
     paper: Tehdas pesee painovärin pois, ja samoista kuiduista voi tehdä uutta paperia 5–7 kertaa.
-    general: Silppu ja liimaselät hukkuvat tai juuttuvat koneisiin, joilla paperi täällä lajitellaan.
+    general: Silppu, kiiltävät pinnoitteet ja liimatut selät haittaavat koneita, jotka lajittelevat ja kuiduttavat paperin täällä.
     hazardous: Keräyspaikka tuhoaa sen lukematta, mitä avoin paperiastia ei voi taata.
   printer_cartridge:
     electrical: Useimmissa kaseteissa on siru, ja monet voi puhdistaa ja täyttää uudelleen.

@@ -262,7 +262,7 @@ reason:
     food: Panaudota dėžė per riebi popieriaus fabrikui, bet suyra kartu su maisto likučiais.
   plastic_bottle:
     recycling: Butelių plastiką įrenginiai lengvai atpažįsta, o iš jo galima gaminti naujus butelius ir vamzdžius.
-    general: Čia renkami tik nedideli buitiniai buteliai, nes didesnėje taroje galėjo būti chemikalų.
+    general: Čia renkant butelius nepriimamos talpyklos, kuriose galėjo būti aliejaus, padažo ar chemikalų, nes likučiai gadina plastiką.
   plastic_drink_bottle:
     deposit: Grąžinti buteliai lieka tokie švarūs, kad vėl gali tapti gėrimų tara, o jūs atgaunate užstatą.
     recycling: Gėrimų buteliai gaminami iš PET – vertingo plastiko, kuris gali tapti naujais buteliais ar poliesteriu.
@@ -284,7 +284,7 @@ reason:
     hazardous: Klijų likučiuose gali būti tirpiklių, todėl pakuotė čia tvarkoma kaip patys klijai.
   printed_paper:
     paper: Fabrikas išplauna dažus, o tie patys plaušai nauju popieriumi gali tapti nuo penkių iki septynių kartų.
-    general: Skiautės ir klijuotos nugarėlės pasimeta arba stringa čionykščiuose popieriaus rūšiavimo įrenginiuose.
+    general: Skiautelės, blizgi danga ir klijuotos nugarėlės trukdo įrenginiams, kurie čia rūšiuoja ir perdirba popierių.
     hazardous: Aikštelėje dokumentai sunaikinami neskaityti, o atviras popieriaus konteineris to neužtikrina.
   printer_cartridge:
     electrical: Daugumoje kasečių yra lustas, o daugelį jų galima išvalyti ir vėl pripildyti.

@@ -262,7 +262,7 @@ reason:
     food: En använd kartong är för flottig för pappersbruket, men bryts ner tillsammans med matresterna.
   plastic_bottle:
     recycling: Flaskor görs av plast som maskinerna lätt känner igen och som kan smältas till nya flaskor och rör.
-    general: Flaskinsamlingen här tar bara emot små hushållsflaskor, eftersom större behållare kan ha innehållit kemikalier.
+    general: Flaskinsamlingen här tar inte emot behållare som kan ha innehållit olja, sås eller kemikalier, eftersom resterna förstör plasten.
   plastic_drink_bottle:
     deposit: Pantade flaskor hålls så rena att plasten kan användas till dryck igen, och du får tillbaka panten.
     recycling: Dryckesflaskor görs av PET, en värdefull plast som kan bli nya flaskor eller polyester.
@@ -284,7 +284,7 @@ reason:
     hazardous: Limrester kan innehålla lösningsmedel, så här behandlas förpackningen som själva limmet.
   printed_paper:
     paper: Bruket tvättar bort trycksvärtan, och samma fibrer kan bli nytt papper fem till sju gånger.
-    general: Strimlor och limmade ryggar försvinner eller fastnar i maskinerna som sorterar papper här.
+    general: Strimlor, blanka ytor och limmade ryggar stör maskinerna som sorterar och löser upp papper här.
     hazardous: Anläggningen förstör pappren olästa, vilket ett öppet papperskärl inte kan garantera.
   printer_cartridge:
     electrical: De flesta patroner har ett chip, och många kan rengöras och fyllas på igen.
