@@ -3,6 +3,7 @@ import { STATES, type State, type Substance } from '../contracts/ruleSet.ts';
 import type { Catalogue, CatalogueItem } from './catalogue.ts';
 import type { Mention } from './mentions.ts';
 import {
+  CERTAINTY,
   CONTEXT_FACTOR,
   LAST_RESORT_SHARE,
   MOST_CERTAIN_WHEN_AMBIGUOUS,
@@ -72,7 +73,22 @@ export function guessItems(
     .flatMap((guess) =>
       isMadeSo(guess.item) ? guess : applySubstance(guess, substances[0], catalogue),
     )
-    .map((guess) => ({ ...guess, item: applyStates(guess.item, states, catalogue) }));
+    .map(({ item, probability }) => ({
+      item: applyStates(item, states, catalogue),
+      probability: hasUnknownContents(item, states)
+        ? probability * CERTAINTY.unknownContents
+        : probability,
+    }));
+}
+
+/** What is left in a pack may be hazardous, unless the vocabulary says what it is. */
+function hasUnknownContents(item: CatalogueItem, states: State[]): boolean {
+  return (
+    states.includes('not_empty') &&
+    item.kind.packaging &&
+    !item.states.not_empty &&
+    !isHarmful(item)
+  );
 }
 
 /** An insulin needle is the medical needle, and a mustard glass is the glass that is packaging. */

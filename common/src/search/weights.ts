@@ -13,6 +13,7 @@ export const CERTAINTY = {
   shortHead: 0.7,
   doubtfulTypo: 0.55,
   likeness: 0.5,
+  unknownContents: 0.5,
 };
 
 /** A mention's weight, by its place in the description. */

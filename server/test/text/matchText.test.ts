@@ -127,6 +127,10 @@ test('a battery that is only mentioned keeps the answer unsure', () => {
   expect(identify('teddy with a battery hatch').sure).toBe(false);
 });
 
+test('a pack with unknown contents left is unsure', () => {
+  expect(identify('plastic sack, not empty').sure).toBe(false);
+});
+
 test.each(['asdfgh', 'hello world', 'lorem ipsum dolor', '12345', '🙂🙃', 'where is it'])(
   '"%s" is none',
   (text) => {
