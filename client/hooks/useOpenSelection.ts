@@ -1,9 +1,12 @@
 import type { ItemRule } from '@binocle/common';
+import type { ItemSelection } from '../navigation/routes.ts';
 import { useAppNavigation } from './useAppNavigation.ts';
 
+type OpenSelection = (rules: ItemRule[], page: Omit<ItemSelection, 'itemKeys'>) => void;
+
 /** Opens the A–Z with only these items in it. */
-export function useOpenSelection(): (title: string, caption: string, rules: ItemRule[]) => void {
+export function useOpenSelection(): OpenSelection {
   const navigation = useAppNavigation();
-  return (title, caption, rules) =>
-    navigation.navigate('Items', { title, caption, itemKeys: rules.map((rule) => rule.itemKey) });
+  return (rules, page) =>
+    navigation.navigate('Items', { ...page, itemKeys: rules.map((rule) => rule.itemKey) });
 }

@@ -5,6 +5,14 @@ import type { Identified } from '../services/identifyService.ts';
 import type { LocateProblem } from '../services/regionService.ts';
 import type { Scan } from '../storage/scanTable.ts';
 
+export type ItemSelection = {
+  title: string;
+  caption: string;
+  itemKeys: string[];
+  /** Where they all go in the case that `title` names. It is shown in place of their usual bins. */
+  exceptionBin?: Bin;
+};
+
 export type Routes = {
   Onboarding: undefined;
   Language: undefined;
@@ -24,7 +32,7 @@ export type Routes = {
   Bins: { query: string } | undefined;
   Bin: { bin: Bin };
   /** The A–Z, of every item unless some are selected. */
-  Items: { title: string; caption: string; itemKeys: string[] } | undefined;
+  Items: ItemSelection | undefined;
   Item: { answer: Answer };
   /** Without `other`, the comparison is with the previous region. */
   Differences: { other: Region } | undefined;

@@ -6,9 +6,10 @@ import type { ScreenProps } from '../navigation/routes.ts';
 
 export function BinScreen({ route }: ScreenProps<'Bin'>): ReactNode {
   const { t } = useTranslation();
+  const { bin } = route.params;
   return (
-    <GuidePage title={t('guide.title')}>
-      {(ruleSet) => <BinDetails bin={route.params.bin} ruleSet={ruleSet} />}
+    <GuidePage title={t('guide.title')} caption={bin.localName}>
+      {(ruleSet) => <BinDetails bin={bin} ruleSet={ruleSet} />}
     </GuidePage>
   );
 }

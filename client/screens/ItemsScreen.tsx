@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GuidePage } from '../components/guide/GuidePage.tsx';
 import { ItemFinder } from '../components/guide/ItemFinder.tsx';
 import { ItemList } from '../components/guide/ItemList.tsx';
-import type { ScreenProps } from '../navigation/routes.ts';
+import type { ItemSelection, ScreenProps } from '../navigation/routes.ts';
 import { toAlphabeticalRows } from '../utils/itemRows.ts';
 
 export function ItemsScreen({ route }: ScreenProps<'Items'>): ReactNode {
@@ -12,12 +12,14 @@ export function ItemsScreen({ route }: ScreenProps<'Items'>): ReactNode {
   const selection = route.params;
   return (
     <GuidePage title={selection?.title ?? t('guide.allItems')} caption={selection?.caption}>
-      {(ruleSet) => <Alphabet ruleSet={ruleSet} itemKeys={selection?.itemKeys} />}
+      {(ruleSet) => <Alphabet ruleSet={ruleSet} {...selection} />}
     </GuidePage>
   );
 }
 
-function Alphabet({ ruleSet, itemKeys }: { ruleSet: RuleSet; itemKeys?: string[] }): ReactNode {
+type AlphabetProps = Partial<ItemSelection> & { ruleSet: RuleSet };
+
+function Alphabet({ ruleSet, itemKeys, exceptionBin }: AlphabetProps): ReactNode {
   const rows = useMemo(() => {
     const selected = new Set(itemKeys);
     const rules = ruleSet.itemRules.filter(({ itemKey }) => !itemKeys || selected.has(itemKey));
@@ -26,7 +28,7 @@ function Alphabet({ ruleSet, itemKeys }: { ruleSet: RuleSet; itemKeys?: string[]
 
   return (
     <ItemFinder ruleSet={ruleSet}>
-      <ItemList rows={rows} ruleSet={ruleSet} />
+      <ItemList rows={rows} ruleSet={ruleSet} exceptionBin={exceptionBin} />
     </ItemFinder>
   );
 }

@@ -13,28 +13,22 @@ import { BinTile } from './BinTile.tsx';
 const SPACE = 12;
 const INSET = 2 * GUTTER + 5 * SPACE;
 
-type Props = {
-  bins: Bin[];
-  /** Whether a tap chooses a bin or opens it. */
-  role?: 'radio' | 'button';
-  chosenId?: string;
-  onPress: (bin: Bin) => void;
-};
+type Props = { bins: Bin[]; chosenId: string | undefined; onPress: (bin: Bin) => void };
 
 /** Two columns of bins, or one where a name would break in the middle of a word. */
-export function BinGrid({ bins, role = 'radio', chosenId, onPress }: Props): ReactNode {
+export function BinGrid({ bins, chosenId, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const names = bins.flatMap((bin) => [bin.localName, t(`category.${bin.categoryId}`)]).join(' ');
   const fitsTwice = useFittingFontSize(names, INSET) >= 2 * TYPE.label.fontSize;
 
   return (
-    <View role={role === 'radio' ? 'radiogroup' : undefined} style={styles.grid}>
+    <View role="radiogroup" style={styles.grid}>
       {bins.map((bin) => (
         <Touchable
           key={bin.id}
-          role={role}
-          aria-checked={role === 'radio' ? bin.id === chosenId : undefined}
+          role="radio"
+          aria-checked={bin.id === chosenId}
           onPress={() => onPress(bin)}
           style={[
             styles.cell,

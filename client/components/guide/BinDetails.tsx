@@ -67,7 +67,13 @@ export function BinDetails({ bin, ruleSet }: { bin: Bin; ruleSet: RuleSet }): Re
                 key={when}
                 title={when}
                 caption={nameItems(rules)}
-                onPress={() => openSelection(when, `→ ${bin.localName}`, rules)}
+                onPress={() =>
+                  openSelection(rules, {
+                    title: t('guide.bin.cases'),
+                    caption: when,
+                    exceptionBin: bin,
+                  })
+                }
               />
             ))}
           </RowGroup>

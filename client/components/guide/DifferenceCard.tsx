@@ -1,4 +1,5 @@
-import type { Difference, Region, RuleSet } from '@binocle/common';
+import type { Difference, ItemRule, Region, RuleSet } from '@binocle/common';
+import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useItemNames } from '../../hooks/useItemNames.ts';
@@ -9,43 +10,55 @@ import { RowGroup } from '../base/Card.tsx';
 import { Row } from '../base/Row.tsx';
 import { BinChange } from './BinChange.tsx';
 
+/** So that one long card does not bury the other differences. */
+const KINDS_AT_FIRST = 4;
+
 type Props = { difference: Difference; other: Region; ruleSet: RuleSet };
 
 /** A change of bin, over one row for each kind of item that makes it. */
 export function DifferenceCard({ difference, other, ruleSet }: Props): ReactNode {
   const { t } = useTranslation();
-  const region = useRegion();
   const openItem = useOpenItem(ruleSet);
   const openSelection = useOpenSelection();
   const nameItems = useItemNames();
+  const places = { there: other.name, here: useRegion().name };
   const binThere = difference.binThere.localName;
   const binHere = difference.binHere.localName;
 
+  const { kinds } = difference;
+  const [isWhole, setIsWhole] = useRecyclingState(kinds.length <= KINDS_AT_FIRST + 1, [kinds]);
+
+  function openKind(rules: ItemRule[]): void {
+    openSelection(rules, {
+      title: t('guide.differences.title'),
+      caption: `${binThere} → ${binHere}`,
+    });
+  }
+
   return (
     <RowGroup>
-      <BinChange difference={difference} />
-      {difference.kinds.map((rules) => {
+      <BinChange difference={difference} {...places} />
+      {(isWhole ? kinds : kinds.slice(0, KINDS_AT_FIRST)).map((rules) => {
         const [commonest, ...others] = rules;
+        const items = nameItems(rules);
         return (
           <Row
             key={commonest.itemKey}
-            aria-label={t('guide.differences.spoken', {
-              items: nameItems(rules),
-              binThere,
-              there: other.name,
-              binHere,
-              here: region.name,
-            })}
+            aria-label={t('guide.differences.spoken', { items, binThere, binHere, ...places })}
             title={commonest.name}
             caption={nameItems(others)}
-            onPress={() =>
-              others.length > 0
-                ? openSelection(t('guide.differences.title'), `${binThere} → ${binHere}`, rules)
-                : openItem(commonest)
-            }
+            onPress={() => (others.length > 0 ? openKind(rules) : openItem(commonest))}
           />
         );
       })}
+      {!isWhole && (
+        <Row
+          title={t('guide.showAll', { total: kinds.length })}
+          titleColour="action"
+          endIcon="chevron-down"
+          onPress={() => setIsWhole(true)}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -30,7 +30,7 @@ export function Examples({ bin, title, caption, rules, children }: Props): React
           <Row
             title={t('guide.showAll', { total: rules.length })}
             titleColour="action"
-            onPress={() => openSelection(title, bin.localName, rules)}
+            onPress={() => openSelection(rules, { title, caption: bin.localName })}
           />
         )}
       </RowGroup>

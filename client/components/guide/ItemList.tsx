@@ -1,4 +1,4 @@
-import type { RuleSet } from '@binocle/common';
+import type { Bin, RuleSet } from '@binocle/common';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,6 +13,7 @@ import { LetterStrip } from './LetterStrip.tsx';
 type Props = {
   rows: ItemListRow[];
   ruleSet: RuleSet;
+  exceptionBin?: Bin;
   /** The search that gave these rows. */
   query?: string;
 };
@@ -20,7 +21,7 @@ type Props = {
 const keyOf = (row: ItemListRow): string => (row.type === 'letter' ? row.letter : row.rule.itemKey);
 
 /** Fills the rest of a page. Any letters in it also stand above it, to jump to. */
-export function ItemList({ rows, ruleSet, query = '' }: Props): ReactNode {
+export function ItemList({ rows, ruleSet, exceptionBin, query = '' }: Props): ReactNode {
   const scrollProps = useScrollProps();
   const list = useListTop<ItemListRow>(query);
   const letters = rows.filter((row) => row.type === 'letter').map(keyOf);
@@ -37,7 +38,7 @@ export function ItemList({ rows, ruleSet, query = '' }: Props): ReactNode {
       </Text>
     ) : (
       <CardSlice isFirst={row.isFirst} isLast={row.isLast}>
-        <ItemRow rule={row.rule} ruleSet={ruleSet} />
+        <ItemRow rule={row.rule} ruleSet={ruleSet} exceptionBin={exceptionBin} />
       </CardSlice>
     );
   }

@@ -16,7 +16,7 @@ const ALPHABETS: Record<Language, string> = {
   sv: `${LATIN} å äæ öø`,
   et: 'a b c d e f g h i j k l m n o p q r s š z ž t u v w õ ä ö ü x y',
   lt: 'aą b c č d eęė f g h iįy j k l m n o p q r s š t uųū v w x z ž',
-  lv: 'aā b c č d eē f g ģ h iīy j k ķ l ļ m n ņ o p q r s š t uū v w x z ž',
+  lv: 'aā b c č d eē f g ģ h iī j k ķ l ļ m n ņ o p q r s š t uū v w x y z ž',
 };
 
 /** Letters get codes from here up, so that spaces, signs and digits sort before them. */

@@ -5,7 +5,7 @@ import type { Stage } from '../stage.ts';
 const STUTTGART = 'DE-08111';
 const LEEDS = 'GB-E08000035';
 const VILNIUS = 'LT-13';
-const COVENTRY = 'GB-E08000026';
+const FLENSBURG = 'DE-01001';
 
 async function pickRegion(
   { tap, fill, page }: Stage,
@@ -57,7 +57,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'guide-bins-national',
-    regionId: COVENTRY,
+    regionId: FLENSBURG,
     async play({ tap, waitFor }) {
       await tap('guide.title');
       await waitFor('guide.national');
@@ -133,16 +133,25 @@ export const scenes: Scene[] = [
     async play(stage) {
       await moveToZurich(stage);
       await stage.tap('guide.offer.title');
-      await stage.waitFor('guide.differences.there');
+      await stage.find('Gelber Sack').waitFor();
     },
   },
   {
-    name: 'guide-differences-long-names',
+    name: 'guide-differences-long',
     regionId: VILNIUS,
     async play(stage) {
       await openDifferences(stage);
       await compareWith(stage, 'GB', 'Leeds');
-      await stage.waitFor('guide.differences.there');
+      await stage.find('Black bin').waitFor();
+    },
+  },
+  {
+    name: 'guide-differences-end',
+    async play(stage) {
+      await openDifferences(stage);
+      await compareWith(stage, 'DE', 'Stuttgart');
+      await stage.find('Restabfall').waitFor();
+      await stage.scrollToEnd();
     },
   },
   { name: 'guide-differences-first', play: openDifferences },
