@@ -81,7 +81,7 @@ export const scenes: Scene[] = [
     async play(stage) {
       await findDropOff(stage, 'battery');
       await stage.find(/^Sample/).waitFor();
-      await drag(stage, stage.page.getByRole('heading'), 0, -200);
+      await drag(stage, stage.page.getByRole('heading'), 0, -300);
       await stage.waitFor('map.showMap');
     },
   },
