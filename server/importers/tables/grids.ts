@@ -79,7 +79,7 @@ export const GRIDS: Grid[] = [
   grid(2393, 'KKJ uniform grid', ['FI'], mercator({ lng: 27, east: 3_500_000 }, KKJ)),
   grid(3301, 'L-EST97', ['EE'], `+proj=lcc +lat_0=57.5175539305556 +lon_0=24 +lat_1=59.3333333333333 +lat_2=58 +x_0=500000 +y_0=6375000 ${ETRS89}`, 'l est'),
   grid(3059, 'LKS-92', ['LV'], mercator({ lng: 24, scale: 0.9996, east: 500_000, north: -6_000_000 }), 'lks'),
-  grid(3346, 'LKS-94', ['LT'], mercator({ lng: 24, scale: 0.9996, east: 500_000 }), 'lks'),
+  grid(3346, 'LKS-94', ['LT'], mercator({ lng: 24, scale: 0.9998, east: 500_000 }), 'lks'),
   grid(3857, 'Web Mercator', COUNTRY_CODES, 'EPSG:3857', 'mercator'),
 ];
 

@@ -82,6 +82,16 @@ describe('a national grid', () => {
     expect(haversineKm(site, position)).toBeLessThan(0.005);
   });
 
+  // The meridian is 6,097,230 m long from the equator to 55°, and 6,319,913 m to 57°.
+  test.each([
+    ['3346', 6_097_230 * 0.9998, 55],
+    ['3059', 6_319_913 * 0.9996 - 6_000_000, 57],
+  ])('EPSG:%s has its own scale', async (crs, northing, lat) => {
+    const file = lines('Easting,Northing', `500000,${Math.round(northing)}`);
+    const [site] = await sitesOf('glass.csv', file, '--crs', crs);
+    expect(haversineKm(site, { lat, lng: 24 })).toBeLessThan(0.005);
+  });
+
   test('is not guessed where two fit', async () => {
     await expect(regionOf(lines('X,Y', '392400,5820300'))).rejects.toThrow(
       /EPSG:25832.*Emsland.*EPSG:25833.*Berlin.*--crs/s,
