@@ -12,6 +12,13 @@ type RowRule = { reason: SkipReason; applies: (row: Row) => boolean };
 const isYes = (cell: string): boolean => parseAnswer(cell) === true;
 const isNo = (cell: string): boolean => parseAnswer(cell) === false;
 
+/** As in "Asda (closed)" or "Asda - closed". */
+const isNamedClosed = (name: string): boolean =>
+  name
+    .split(/\(| [-–] /)
+    .slice(1)
+    .some(VALUES.closed.is);
+
 const COLUMN_RULES: [headings: Terms, says: (cell: string) => boolean, reason: SkipReason][] = [
   [HEADINGS.public, isNo, 'private'],
   [HEADINGS.public, VALUES.private.is, 'private'],
@@ -21,6 +28,7 @@ const COLUMN_RULES: [headings: Terms, says: (cell: string) => boolean, reason: S
   [HEADINGS.active, isNo, 'closed'],
   [HEADINGS.closed, isYes, 'closed'],
   [HEADINGS.status, VALUES.closed.is, 'closed'],
+  [HEADINGS.name, isNamedClosed, 'closed'],
 ];
 
 /** Sets aside the rows that are broken, that --where leaves out, or that nobody may use. */

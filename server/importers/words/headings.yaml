@@ -27,7 +27,8 @@ name: >-
 address: >-
   address, address 1, address line 1, full address*, site address*, street address, addr, adresse,
   stadtplanadresse, standortadresse, anschrift, adress, gatuadress, besöksadress, osoite, katuosoite,
-  käyntiosoite, lähiosoite, aadress, lähiaadress, täisaadress, adrese, pilna adrese, adresas
+  käyntiosoite, lähiosoite, aadress, lähiaadress, täisaadress, adrese, pilna adrese, adresas,
+  *aikštelės adresas, konteinerio adresas, objekto adresas, vietos adresas
 place: >-
   standort, location, site loc*, location desc*, standortbeschreibung, standplatz, stellplatz,
   aufstellort, containerstandort, lage, lagebez*, lagebeschreibung, place, plats, placering, sted,

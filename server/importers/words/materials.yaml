@@ -7,7 +7,7 @@ materials:
   glass: >-
     glass, glass bottles, bottle bank*, bottles and jars, jars, glas, glasflasch*, verpackungsglas,
     hohlglas, behälterglas, ofärgat glas, glasflask*, flaskecontainer*, flaskekube*, lasi, klaas,
-    klaastaara, stikl*
+    klaastaara, stikl*, glasboble*
   paper: >-
     paper, papers, newspaper*, news and pams, magazines, papier, zeitung*, papper, tidning*,
     returpapper, papir, aviser, paperi, paber, papīr*, makulatūr*, popieri*
@@ -28,7 +28,7 @@ materials:
     steel cans, ali cans, alu cans, aluminium, aluminum, alu, foil, metal, metals, dosen, aludosen,
     weissblech, stahlblech, büchsen, metall, metalle, kleinmetall*, dåser, metalli, pienmetalli,
     metāls, metāla, skārden*, metalas, metalo, skardin*
-  plastic|cans|drink_cartons: leichtverpackung*, lvp, gelbe* tonne*, gelbe* sack, gelbe* säcke
+  plastic|cans|drink_cartons: leichtverpackung*, lvp, gelbe* tonne*, gelbe* sack, gelbe* säcke, segapakend*
   deposit: >-
     deposit return*, reverse vending*, rvm, pfand, pfandautomat*, pfandflasch*, einwegpfand,
     leergut*, pant, pantautomat*, pantstation*, pantmaskin*, pullonpalautus*, palautusautomaat*,
@@ -39,7 +39,7 @@ materials:
   shoes: shoe, shoes, footwear, schuhe, skor, sko, kengät, jalkineet, jalanõud, apavi, apavu, avalyn*
   food: >-
     food, organic, organics, bio, biogut, speisereste, küchenabf*, matavfall, madaffald, biolagunev*,
-    toidujäätm*, bioloģisk*, pārtikas atkritum*, maisto atliek*
+    toidujäätm*, bioloģisk*, pārtikas atkritum*, maisto atliek*, virtuvės atliek*, mad
   garden: >-
     garden, green waste, gr waste, christmas tree*, grünschnitt, grüngut, grünabf*, gartenabf*,
     strauchschnitt, baumschnitt, rasenschnitt, christbaum, weihnachtsbaum, trädgårdsavfall,
@@ -47,7 +47,8 @@ materials:
     zaļ* atkritum*, žali* atliek*
   general: >-
     general waste, residual waste, restmüll, restabf*, hausmüll, kehricht, restavfall, restaffald,
-    dagrenovation, sekajät*, segaolme*, olmejäätm*, nešķirot*, mišr* komunalin*, komunalin* atliek*
+    dagrenovation, sekajät*, segaolme*, olmejäätm*, nešķirot*, mišr* komunalin*, komunalin* atliek*,
+    rest
   hazardous_waste: >-
     hazardous, sonderabf*, sondermüll, schadstoff*, problemstoff*, problemabf*, problemmüll,
     farligt avfall, farligt affald, vaaralli* jät*, ongelmajät*, ohtlik* jäätm*, bīstam*, pavojing*
@@ -99,7 +100,8 @@ materials:
 others: >-
   flat glass, sheet glass, window glass, plate glass, flat glas, fenster glas, plan glas, lokšņu stikl*,
   lakštin* stikl*, food tray*, food tub*, food pot*, food packaging, food bank, pet food, pet waste,
-  card payment*, card required, id card, access card, credit card, paper cups, metal detector
+  card payment*, card required, id card, access card, credit card, paper cups, metal detector, rest area,
+  rest stop, rest of
 
 # What may stand before and after a term in one word, as in "Altglascontainer".
 prefixes: alt, weiss, braun, grün, bunt, haushalts, geräte, keräys, vana, mixed, accepts

@@ -6,7 +6,7 @@ centre: >-
   civic amenity*, amenity site*, wertstoffhof*, recyclinghof*, recyclingzentr*, recyclingpark*,
   wertstoffzentr*, altstoffsammelzentr*, abfallsammelzentr*, abfallwirtschaftszentr*, asz, wsz,
   mistplatz*, entsorgungshof*, entsorgungspark*, entsorgungszentr*, ökihof*, återvinningscentral*,
-  åvc, kretsloppspark*, genbrugsplads*, genbrugsstation*, genbrugscent*, jäteasem*, lajitteluasem*,
+  åvc, kretsloppspark*, genbrugsplads*, *genbrugsstation*, genbrugscent*, jäteasem*, lajitteluasem*,
   sortti asem*, jätekesku*, jäätmejaam*, keskkonnajaam*, pieņemšanas laukum*, šķirošanas laukum*,
   eko laukum*, gabarit* atliekų * aikštel*, dgasa
 

@@ -11,7 +11,7 @@ private: >-
 closed: >-
   closed, removed, inactive, decommissioned, planned, proposed, geschlossen, abgebaut, aufgelöst,
   inaktiv, ausser betrieb, geplant, stängd, nedlagd, planerad, lukket, nedlagt, planlagt, suljettu,
-  poistettu, suletud, slēgts, uždaryt*, planuojam*
+  poistettu, suletud, slēgts, uždaryt*, planuojam*, permanently closed, now closed
 negation: >-
   no, not, non, except, excluding, excluded, without, cannot, unaccept*, prohibited, kein*, nicht, nein,
   ohne, ausser, ausgenommen, ej, inte, ingen, inget, inga, nej, utom, utan, ikke, undtagen, uden, ei,

@@ -153,3 +153,18 @@ test('an option that names no column is refused with the columns there are', asy
     'Lat, Lng, Kind',
   );
 });
+
+test.each(['Asda (CLOSED)', 'Asda - permanently closed', 'Torvet (nedlagt)'])(
+  'a site named "%s" is skipped as closed',
+  async (name) => {
+    const file = lines('Name,Lat,Lng', `${name},53.8,-1.55`, 'Closed Lane,53.81,-1.55');
+    expect((await importOnce('glass.csv', file)).skipped).toEqual([
+      { label: 'row 2', reason: 'closed' },
+    ]);
+  },
+);
+
+test("a Lithuanian container yard's address is its name", async () => {
+  const file = lines('Aikštelės adresas,Platuma,Ilguma', 'Ozo g. 18,54.714,25.277');
+  expect(await sitesOf('stiklas.csv', file)).toMatchObject([{ name: 'Ozo g. 18' }]);
+});
