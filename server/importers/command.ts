@@ -33,7 +33,9 @@ async function run(args: string[]): Promise<string> {
   if (options.help) return USAGE;
 
   const task = chooseTask(files, options);
-  const database = openDatabase(readSettings(process.env).dataDir);
+  const { dataDir } = readSettings(process.env);
+  console.log(`Using the database in ${dataDir}.\n`);
+  const database = openDatabase(dataDir);
   try {
     const outcome = await withProgressBar((progress) => task(database, progress));
     return options.dryRun ? `${outcome}\n\nThis was a dry run. Nothing was changed.` : outcome;

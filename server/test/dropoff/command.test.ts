@@ -22,6 +22,12 @@ test('the command fills the database in DATA_DIR and says what it added and skip
   expect(points()).toHaveLength(2);
 });
 
+test('the command names the data folder, in case DATA_DIR was forgotten', () => {
+  const { dataDir, save } = importerForTest();
+  save('banks.csv', bankList(bankRows(1)));
+  expect(runCommand(dataDir, 'banks.csv').stdout).toContain(dataDir);
+});
+
 test('the command fails with the cause if it cannot use the file', () => {
   const { status, stderr } = runCommand(importerForTest().dataDir, 'missing.csv');
   expect(status).toBe(1);
