@@ -32,7 +32,7 @@ CREATE TABLE item_overrides (
     CONSTRAINT "item_key is lower-case letters, digits and underscores"
     CHECK (item_key NOT IN ('', 'none') AND item_key NOT GLOB '*[^a-z0-9_]*'),
   kind_id TEXT,
-  rank INTEGER NOT NULL DEFAULT 3 CHECK (rank BETWEEN 1 AND 5),
+  rank INTEGER CHECK (rank BETWEEN 1 AND 5), -- NULL keeps the bundled rank
   removed INTEGER NOT NULL DEFAULT 0 CHECK (removed IN (0, 1)),
   CONSTRAINT "an item needs a kind_id" CHECK (removed OR kind_id IS NOT NULL)
 ) STRICT;
@@ -41,7 +41,7 @@ CREATE VIEW items AS
 SELECT item_key, kind_id, rank, states FROM bundled_items
 WHERE item_key NOT IN (SELECT item_key FROM item_overrides)
 UNION ALL
-SELECT item_key, edit.kind_id, edit.rank, coalesce(bundled.states, '')
+SELECT item_key, edit.kind_id, coalesce(edit.rank, bundled.rank, 3), coalesce(bundled.states, '')
 FROM item_overrides AS edit LEFT JOIN bundled_items AS bundled USING (item_key)
 WHERE NOT removed;
 
@@ -79,8 +79,8 @@ CREATE TABLE item_name_overrides (
   item_key TEXT NOT NULL,
   language TEXT NOT NULL CHECK (language IN ('en', 'lt', 'de', 'fi', 'sv', 'da', 'et', 'lv')),
   name TEXT NOT NULL CHECK (trim(name) <> ''),
-  terms TEXT NOT NULL DEFAULT '',
-  broad_terms TEXT NOT NULL DEFAULT '',
+  terms TEXT, -- NULL keeps the bundled terms
+  broad_terms TEXT,
   PRIMARY KEY (item_key, language)
 ) STRICT;
 
@@ -88,7 +88,9 @@ CREATE VIEW item_names AS
 SELECT item_key, language, name, terms, broad_terms FROM bundled_item_names
 WHERE (item_key, language) NOT IN (SELECT item_key, language FROM item_name_overrides)
 UNION ALL
-SELECT item_key, language, name, terms, broad_terms FROM item_name_overrides;
+SELECT item_key, language, edit.name,
+  coalesce(edit.terms, bundled.terms, ''), coalesce(edit.broad_terms, bundled.broad_terms, '')
+FROM item_name_overrides AS edit LEFT JOIN bundled_item_names AS bundled USING (item_key, language);
 
 -- Ids are reason.KIND.CATEGORY, category_reason.CATEGORY, tip.ID, condition.ID and note.ID.
 CREATE TABLE bundled_sentences (

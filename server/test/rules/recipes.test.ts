@@ -121,6 +121,24 @@ test('a new item is found by its terms', async () => {
   ).toBe('theremin');
 });
 
+test('a renamed item keeps its search terms', async () => {
+  const { name, terms } = findRule(await refreshAfter('Rename an item'), 'nappy');
+  expect([name, terms]).toEqual(['Disposable nappy', expect.arrayContaining(['diaper'])]);
+});
+
+test('a new search term joins the others', async () => {
+  expect(findRule(await refreshAfter('Add a search term'), 'nappy').terms).toEqual(
+    expect.arrayContaining(['didie', 'diaper']),
+  );
+});
+
+test('an item that moves to another kind keeps its rank', async () => {
+  expect(findRule(await refreshAfter("Change an item's kind"), 'pizza_box')).toMatchObject({
+    kindId: 'greasy_cardboard',
+    rank: 1,
+  });
+});
+
 test('an item gets a new tip', async () => {
   expect(findRule(await refreshAfter('Give an item a tip'), 'glass_jar').tips).toContain(
     'Keep it for home-made jam.',
