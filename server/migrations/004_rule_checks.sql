@@ -23,6 +23,9 @@ SELECT 'layer', layer_id FROM (
   EXCEPT SELECT id FROM layers
 )
 UNION
+-- Only a system layer can be added, and its id is in lower case.
+SELECT 'layer', id FROM layer_overrides WHERE id <> lower(id) AND id NOT IN (SELECT id FROM bundled_layers)
+UNION
 SELECT 'chain', id FROM (
   SELECT id, country_code FROM regions
   UNION SELECT id, 'europe' FROM layers
@@ -66,13 +69,21 @@ SELECT 'sentence', id FROM (
   EXCEPT SELECT id FROM sentences WHERE language = 'en'
 )
 UNION
+SELECT 'sentence_id', id FROM (
+  SELECT id FROM sentence_overrides WHERE NOT (id GLOB 'tip.?*' OR id GLOB 'condition.?*' OR id GLOB 'note.?*')
+  EXCEPT SELECT 'reason.' || kinds.id || '.' || categories.id FROM kinds, categories
+  EXCEPT SELECT 'category_reason.' || id FROM categories
+)
+UNION
 SELECT 'removal', layer_id || ' ' || name FROM (
   SELECT layer_id, 'bin ' || bin_id AS name FROM bin_overrides WHERE removed
   UNION SELECT layer_id, 'route ' || stream_id FROM route_overrides WHERE removed
   UNION SELECT layer_id, subject || ' ' || subject_id FROM rule_overrides WHERE removed
+  UNION SELECT item_key, 'tip ' || tip_id FROM item_tip_overrides WHERE removed
   EXCEPT SELECT layer_id, 'bin ' || bin_id FROM bundled_bins
   EXCEPT SELECT layer_id, 'route ' || stream_id FROM bundled_routes
   EXCEPT SELECT layer_id, subject || ' ' || subject_id FROM bundled_rules
+  EXCEPT SELECT item_key, 'tip ' || tip_id FROM bundled_item_tips
 )
 UNION
 SELECT 'no_bin', code || ' ' || id FROM (
@@ -107,7 +118,8 @@ BEGIN
     WHEN 'kind' THEN RAISE(ABORT, 'Unknown kind. The table kinds lists them.')
     WHEN 'item' THEN RAISE(ABORT, 'A row would name an unknown item. The view items lists them.')
     WHEN 'sentence' THEN RAISE(ABORT, 'A note, condition or tip would have no English text. See sentence_overrides.')
-    WHEN 'removal' THEN RAISE(ABORT, 'That layer has no such bundled row to remove. Delete your own override instead.')
+    WHEN 'sentence_id' THEN RAISE(ABORT, 'A sentence''s id is reason.KIND.CATEGORY, category_reason.CATEGORY, tip.ID, condition.ID or note.ID.')
+    WHEN 'removal' THEN RAISE(ABORT, 'That layer or item has no such bundled row to remove. Delete your own override instead.')
     WHEN 'no_bin' THEN RAISE(ABORT, 'That would leave some items with no bin.')
   END
   FROM (SELECT fault, value FROM rule_faults EXCEPT SELECT fault, value FROM inherited_faults)

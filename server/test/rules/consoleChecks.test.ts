@@ -16,6 +16,9 @@ const rule = (values) =>
 const parent = (values) => `INSERT INTO layer_overrides (id, parent_id) VALUES (${values});`;
 const removeBin = (values) =>
   `INSERT INTO bin_overrides (layer_id, bin_id, removed) VALUES (${values}, 1);`;
+const sentence = (id) => `INSERT INTO sentence_overrides VALUES ('${id}', 'en', 'New.');`;
+const tip = (values) =>
+  `INSERT INTO item_tip_overrides (item_key, tip_id, removed) VALUES (${values});`;
 const NEW_BIN = bin("'LT-13', 'box', 'glass', 'Box', NULL, NULL");
 
 test.each([
@@ -57,6 +60,10 @@ test.each([
   ],
   ['exceptions that are not JSON', rule("'kind', 'receipt', 'paper', 'greasy'"), 'JSON'],
   ['a parent in another country', parent("'LT-13', 'DE'"), 'lead through its country'],
+  ["a mistyped region's parent", parent("'LT-113', 'LT'"), 'Unknown layer'],
+  ['a reason for a mistyped kind', sentence('reason.glas_jar.glass'), 'reason.KIND.CATEGORY'],
+  ['a sentence with no prefix', sentence('keep_for_jam'), 'tip.ID'],
+  ['removing a tip that the item never had', tip("'cork', 'nope', 1"), 'no such bundled row'],
   ['a loop of parents', parent("'LT', 'LT-13'"), 'lead through its country'],
   ['a direct edit of a bundled bin', "UPDATE bundled_bins SET local_name = 'x'", 'bin_overrides'],
   ['a direct deletion of a bundled rule', 'DELETE FROM bundled_rules', 'rule_overrides'],
@@ -74,11 +81,8 @@ test.each([
     'item_name_overrides',
     "INSERT INTO item_name_overrides (item_key, language, name) VALUES ('cork', 'en', 'Bung')",
   ],
-  [
-    'item_tip_overrides',
-    "INSERT INTO item_tip_overrides (item_key, tip_id, removed) VALUES ('cork', 'rinse', 1)",
-  ],
-  ['sentence_overrides', "INSERT INTO sentence_overrides VALUES ('note.new', 'en', 'New.')"],
+  ['item_tip_overrides', tip("'cork', 'quick_rinse', 0")],
+  ['sentence_overrides', sentence('note.new')],
 ])('adding to and deleting from %s each raise the version', (table, insert) => {
   const before = getRulesVersion(database);
   const afterInsert = getRulesVersion(database.exec(insert));
