@@ -159,14 +159,18 @@ CREATE TABLE chains (
   PRIMARY KEY (id, distance)
 ) STRICT, WITHOUT ROWID;
 
--- The views below hold what applies in a region: beside min(), SQLite gives the nearest layer's row.
+-- The views below hold what applies in a region. Grouping this one would read every layer's bins.
 CREATE VIEW region_bins AS
 SELECT chains.id AS region_id, bin_id, category_id, local_name, colour_hex,
   coalesce(bins.requires_dropoff, categories.requires_dropoff) AS requires_dropoff,
-  note_id, source_url, unless_condition_id, unless_bin_id, layer_id, min(distance) AS distance
+  note_id, source_url, unless_condition_id, unless_bin_id, layer_id, distance
 FROM chains JOIN bins USING (layer_id) JOIN categories ON categories.id = category_id
-GROUP BY chains.id, bin_id;
+WHERE NOT EXISTS (
+  SELECT 1 FROM chains AS nearer JOIN bins AS rival USING (layer_id)
+  WHERE nearer.id = chains.id AND nearer.distance < chains.distance AND rival.bin_id = bins.bin_id
+);
 
+-- Beside min(), SQLite gives the nearest layer's row.
 CREATE VIEW region_routes AS
 SELECT id AS region_id, stream_id, bin_id, layer_id, min(distance) AS distance
 FROM chains JOIN routes USING (layer_id)

@@ -14,25 +14,36 @@ export function placeItems(items: Item[], region: RegionRules): Placement[] {
   const destinations = new Map(
     region.streams.map((stream) => [stream.id, findDestination(stream, region)]),
   );
-  const rules = new Map(region.rules.map((rule) => [`${rule.subject} ${rule.subjectId}`, rule]));
+  const rulesOf = (subject: RegionRule['subject']): Map<string, RegionRule> =>
+    new Map(
+      region.rules.filter((rule) => rule.subject === subject).map((rule) => [rule.subjectId, rule]),
+    );
+  const itemRules = rulesOf('item');
+  const kindRules = rulesOf('kind');
+  const outcomes = new Map(
+    region.rules.map((rule) => [rule, followRule(rule, destinations, region)]),
+  );
 
   return items.flatMap((item) => {
-    const rule = nearerRule(rules.get(`item ${item.itemKey}`), rules.get(`kind ${item.kindId}`));
-    const destination = rule && destinations.get(rule.streamId);
-    if (!destination) return [];
-
-    const byState = Object.entries(rule.exceptions).flatMap(([conditionId, streamId]) => {
-      const other = destinations.get(streamId);
-      return other && other.bin !== destination.bin ? [{ ...other, conditionId }] : [];
-    });
-    return [
-      {
-        ...destination,
-        item,
-        exceptions: [...byState, ...exceptionsByHome(destination.bin, region)],
-      },
-    ];
+    const rule = nearerRule(itemRules.get(item.itemKey), kindRules.get(item.kindId));
+    const outcome = rule && outcomes.get(rule);
+    return outcome ? { item, ...outcome } : [];
   });
+}
+
+function followRule(
+  rule: RegionRule,
+  destinations: Map<string, Destination | undefined>,
+  region: RegionRules,
+): Omit<Placement, 'item'> | undefined {
+  const destination = destinations.get(rule.streamId);
+  if (!destination) return undefined;
+
+  const byState = Object.entries(rule.exceptions).flatMap(([conditionId, streamId]) => {
+    const other = destinations.get(streamId);
+    return other && other.bin !== destination.bin ? { conditionId, ...other } : [];
+  });
+  return { exceptions: [...byState, ...exceptionsByHome(destination.bin, region)], ...destination };
 }
 
 /** The nearest layer wins, and within a layer an item's rule beats its kind's. */

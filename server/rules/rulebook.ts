@@ -6,7 +6,7 @@ import { getRegionLanguage, listRegions } from '../models/regionModel.ts';
 import { getRegionRules, getRulesVersion } from '../models/ruleModel.ts';
 import { placeItems } from './placeItems.ts';
 import { loadVocabulary, type Vocabulary } from './vocabulary.ts';
-import { wordBins, wordItemRule } from './wordRules.ts';
+import { wordBins, wordItemRule, type Reader } from './wordRules.ts';
 
 const MAX_CACHED_RULE_SETS = 100;
 
@@ -33,12 +33,25 @@ export function loadRulebook(database: Database): Rulebook {
   const regions = new Map(listRegions(database).map((region) => [region.id, region]));
   const vocabulary = loadVocabulary(database);
   const ruleSets = new LRUCache<string, RuleSet>({ max: MAX_CACHED_RULE_SETS });
+  const readers = new Map<string, Reader>();
+
+  function getReader(language: Language, regionLanguage: Language | null): Reader {
+    const key = `${language} ${regionLanguage}`;
+    const reader = readers.get(key) ?? {
+      vocabulary,
+      language,
+      regionLanguage,
+      wordings: new Map(),
+    };
+    readers.set(key, reader);
+    return reader;
+  }
 
   // In a transaction, so that a console edit is seen whole or not at all.
   const buildRuleSet = database.transaction((region: Region, language: Language): RuleSet => {
     const regionRules = getRegionRules(database, region.id);
     const placements = placeItems(vocabulary.items, regionRules);
-    const reader = { vocabulary, language, regionLanguage: getRegionLanguage(database, region.id) };
+    const reader = getReader(language, getRegionLanguage(database, region.id));
     const bins = wordBins(placements, reader);
     return {
       id: region.id,

@@ -1,5 +1,12 @@
-import { CATEGORY_IDS, type Bin, type ItemRule, type Language } from '@binocle/common';
+import {
+  CATEGORY_IDS,
+  type Bin,
+  type CategoryId,
+  type ItemRule,
+  type Language,
+} from '@binocle/common';
 import type { ItemName } from '../models/itemModel.ts';
+import type { RegionBin } from '../models/ruleModel.ts';
 import type { Placement } from './placeItems.ts';
 import { translate, type Vocabulary } from './vocabulary.ts';
 
@@ -7,58 +14,79 @@ import { translate, type Vocabulary } from './vocabulary.ts';
 const SPELLINGS_IN_ONE_LANGUAGE = 7;
 const SPELLINGS_IN_TWO_LANGUAGES = { reader: 4, region: 2 };
 
+type ItemWording = Pick<ItemRule, 'name' | 'terms' | 'broadTerms' | 'reason' | 'tips'>;
+
 /** Who a rule set is worded for. */
 export type Reader = {
   vocabulary: Vocabulary;
   language: Language;
   regionLanguage: Language | null;
+  /** What has been worded so far, by item and category. Regions share it. */
+  wordings: Map<string, ItemWording>;
 };
 
 export function wordItemRule(placement: Placement, reader: Reader): ItemRule {
   const { item, categoryId, bin } = placement;
+  const key = `${item.itemKey} ${categoryId}`;
+  const wording = reader.wordings.get(key) ?? wordItem(placement, reader);
+  reader.wordings.set(key, wording);
   return {
     itemKey: item.itemKey,
-    ...nameAndTerms(item.itemKey, reader),
+    name: wording.name,
+    terms: wording.terms,
+    broadTerms: wording.broadTerms,
     states: item.states,
     rank: item.rank,
     kindId: item.kindId,
     categoryId,
     binId: bin.id,
-    // A console edit can send a kind to a category that it has no reason of its own for.
-    reason:
-      sentence(`reason.${item.kindId}.${categoryId}`, reader) ||
-      sentence(`category_reason.${categoryId}`, reader),
+    reason: wording.reason,
     exceptions: placement.exceptions.map((exception) => ({
       when: sentence(`condition.${exception.conditionId}`, reader),
       categoryId: exception.categoryId,
       binId: exception.bin.id,
     })),
+    tips: wording.tips,
+  };
+}
+
+function wordItem(placement: Placement, reader: Reader): ItemWording {
+  const { item, categoryId } = placement;
+  return {
+    // A console edit can send a kind to a category that it has no reason of its own for.
+    reason:
+      sentence(`reason.${item.kindId}.${categoryId}`, reader) ||
+      sentence(`category_reason.${categoryId}`, reader),
     tips: chooseTips(placement, reader.vocabulary).map((id) => sentence(`tip.${id}`, reader)),
+    ...nameAndTerms(item.itemKey, reader),
   };
 }
 
 /** The bins that some item goes in: those at home first, each group in the order of categories. */
 export function wordBins(placements: Placement[], reader: Reader): Bin[] {
-  const destinations = placements.flatMap((placement) => [placement, ...placement.exceptions]);
-  return [...new Set(destinations.map(({ bin }) => bin))]
+  const categoriesByBin = new Map<RegionBin, Set<CategoryId>>();
+  for (const placement of placements) {
+    for (const { bin, categoryId } of [placement, ...placement.exceptions]) {
+      const categoryIds = categoriesByBin.get(bin) ?? new Set([bin.categoryId]);
+      categoriesByBin.set(bin, categoryIds.add(categoryId));
+    }
+  }
+  return [...categoriesByBin]
     .sort(
-      (a, b) =>
+      ([a], [b]) =>
         a.requiresDropoff - b.requiresDropoff ||
         CATEGORY_IDS.indexOf(a.categoryId) - CATEGORY_IDS.indexOf(b.categoryId),
     )
-    .map((bin) => {
-      const taken = destinations.filter((destination) => destination.bin === bin);
-      return {
-        id: bin.id,
-        categoryId: bin.categoryId,
-        categoryIds: [...new Set([bin.categoryId, ...taken.map(({ categoryId }) => categoryId)])],
-        localName: bin.localName,
-        colourHex: bin.colourHex,
-        requiresDropoff: bin.requiresDropoff === 1,
-        confirmed: bin.sourceUrl !== null,
-        note: bin.noteId && sentence(`note.${bin.noteId}`, reader),
-      };
-    });
+    .map(([bin, categoryIds]) => ({
+      id: bin.id,
+      categoryId: bin.categoryId,
+      categoryIds: [...categoryIds],
+      localName: bin.localName,
+      colourHex: bin.colourHex,
+      requiresDropoff: bin.requiresDropoff === 1,
+      confirmed: bin.sourceUrl !== null,
+      note: bin.noteId && sentence(`note.${bin.noteId}`, reader),
+    }));
 }
 
 function sentence(id: string, { vocabulary, language }: Reader): string {
