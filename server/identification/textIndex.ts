@@ -1,16 +1,35 @@
-import { createCatalogue, createLexicon, LANGUAGES, type TextIndex } from '@binocle/common';
+import {
+  createCatalogue,
+  createLexicon,
+  LANGUAGES,
+  type Language,
+  type TextIndex,
+} from '@binocle/common';
 import type { Vocabulary } from '../rules/vocabulary.ts';
 
+type Lexicon = ReturnType<typeof createLexicon>;
+
+// Indexing holds up every request, and most edits change no term.
+const latestLexicons = new Map<Language, { content: string; lexicon: Lexicon }>();
+
 /** Indexes the terms of all 8 languages for the matcher. */
-export function createTextIndex({ items, kinds, names }: Vocabulary): TextIndex {
+export function createTextIndex(vocabulary: Vocabulary): TextIndex {
   return {
-    catalogue: createCatalogue(items, kinds),
-    lexicons: LANGUAGES.map((language) => {
-      const namedItems = items.flatMap(({ itemKey }) => {
-        const name = names[language].get(itemKey);
-        return name ? [{ itemKey, ...name }] : [];
-      });
-      return createLexicon(namedItems, language);
-    }),
+    catalogue: createCatalogue(vocabulary.items, vocabulary.kinds),
+    lexicons: LANGUAGES.map((language) => getLexicon(vocabulary, language)),
   };
+}
+
+function getLexicon({ items, names }: Vocabulary, language: Language): Lexicon {
+  const namedItems = items.flatMap(({ itemKey }) => {
+    const name = names[language].get(itemKey);
+    return name ? [{ itemKey, ...name }] : [];
+  });
+  const content = JSON.stringify(namedItems);
+  const latest = latestLexicons.get(language);
+  if (latest?.content === content) return latest.lexicon;
+
+  const lexicon = createLexicon(namedItems, language);
+  latestLexicons.set(language, { content, lexicon });
+  return lexicon;
 }
