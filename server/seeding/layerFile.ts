@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { readYaml } from './dataFiles.ts';
 
 /** Sources name most colours in words. Each word is drawn in one shade everywhere. */
-const SHADES = {
+export const SHADES = {
   black: '#1C1C1E',
   grey: '#6B7280',
   silver: '#C0C4CA',

@@ -1,12 +1,13 @@
 import { appendFileSync, cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { findRule, getBin } from '@binocle/common';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { openBundledDatabase } from '../../database/open.ts';
 import { listInheritedFaults } from '../../models/bundledModel.ts';
 import { getRulesVersion } from '../../models/ruleModel.ts';
 import { BUNDLED_DATA_DIR } from '../../paths.ts';
 import { loadRulebook } from '../../rules/rulebook.ts';
+import { SHADES } from '../../seeding/layerFile.ts';
 import { seed } from '../../seeding/seed.ts';
 import { createEmptyDir } from '../support/dataDir.ts';
 import { readRecipes } from '../support/recipes.ts';
@@ -50,6 +51,16 @@ test('unchanged bundled data leaves the rules version alone', () => {
   const before = getRulesVersion(database);
   seed(database, BUNDLED_DATA_DIR);
   expect(getRulesVersion(database)).toBe(before);
+});
+
+test("a release's new shade reaches an existing database", () => {
+  const database = openBundledDatabase();
+  const yellow = vi.spyOn(SHADES, 'yellow', 'get').mockReturnValue('#FFEE00');
+  onTestFinished(() => yellow.mockRestore());
+
+  seed(database, BUNDLED_DATA_DIR);
+
+  expect(getBin(stuttgart(database), 'packaging').colourHex).toBe('#FFEE00');
 });
 
 test("a release keeps the maintainer's edit", () => {
