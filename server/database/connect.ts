@@ -17,3 +17,11 @@ export function connect(file: string): Database {
 export function shortenLockWait(database: Database): void {
   database.pragma(`busy_timeout = ${SERVING_BUSY_TIMEOUT_MS}`);
 }
+
+/** A copy that VACUUM INTO made is not in WAL mode until it is first connected to. */
+export function isFreshBackup(file: string): boolean {
+  const database = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
+  const journalMode = database.pragma('journal_mode', { simple: true });
+  database.close();
+  return journalMode !== 'wal';
+}

@@ -40,6 +40,10 @@ export function getRulesVersion(database: Database): number {
   return Number(database.prepare('SELECT version FROM rules_version').pluck().get());
 }
 
+export function raiseRulesVersion(database: Database): void {
+  database.exec('UPDATE rules_version SET version = max(version + 1, unixepoch())');
+}
+
 export function getRegionRules(database: Database, regionId: string): RegionRules {
   const checkedOn = database.prepare(
     'SELECT max(checked_on) FROM layers WHERE id IN (SELECT layer_id FROM chains WHERE id = ?)',

@@ -4,10 +4,12 @@ import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createApp } from '../../app.ts';
-import { openBundledDatabase } from '../../database/open.ts';
+import { openBundledDatabase, openDatabase } from '../../database/open.ts';
+import { getRulesVersion } from '../../models/ruleModel.ts';
 import { readSettings } from '../../settings.ts';
-import { createEmptyDir } from '../support/dataDir.ts';
+import { createEmptyDir, createSeededDataDir } from '../support/dataDir.ts';
 import { createJpeg } from '../support/photos.ts';
+import { readRecipes } from '../support/recipes.ts';
 import { createReport } from '../support/reports.ts';
 import { serverForTest } from '../support/serverForTest.ts';
 
@@ -93,12 +95,42 @@ test('a photo that cannot be stored is still answered', async () => {
   expect((await server.postPhoto(await createJpeg())).body.itemKey).toBe('glass_jar');
 });
 
-test('a backup that is taken while serving restores', async () => {
-  const server = await serverForTest();
-  await server.post('/feedback', createReport());
-  const dataDir = createEmptyDir();
+describe('a backup that is taken while serving', () => {
+  function backUp(server) {
+    const dataDir = createEmptyDir();
+    const recipe = readRecipes('maintainer.md').get('Take a backup');
+    server.maintainer.exec(recipe.replace('backup.db', path.join(dataDir, 'binocle.db')));
+    return dataDir;
+  }
 
-  server.maintainer.prepare('VACUUM INTO ?').run(path.join(dataDir, 'binocle.db'));
+  test('restores the reports', async () => {
+    const server = await serverForTest();
+    await server.post('/feedback', createReport());
 
-  expect(countReports((await serverForTest({ DATA_DIR: dataDir })).maintainer)).toBe(1);
+    const restored = await serverForTest({ DATA_DIR: backUp(server) });
+
+    expect(countReports(restored.maintainer)).toBe(1);
+  });
+
+  test('replaces the later rules that a phone holds', async () => {
+    const server = await serverForTest();
+    server.maintainer.exec('UPDATE rules_version SET version = 1000');
+
+    const restored = await serverForTest({ DATA_DIR: backUp(server) });
+
+    expect((await restored.get('/rulesets/LT-13?since=2000')).status).toBe(200);
+  });
+});
+
+test('a restart leaves the rules version alone', () => {
+  const dataDir = createSeededDataDir();
+  onTestFinished(() => rmSync(dataDir, { recursive: true }));
+  const versionAtStart = () => {
+    const database = openDatabase(dataDir);
+    const version = getRulesVersion(database);
+    database.close();
+    return version;
+  };
+
+  expect(versionAtStart()).toBe(versionAtStart());
 });
