@@ -14,10 +14,12 @@ import { HOUR_MS, type Clock } from '../utils/clock.ts';
 import type { Photo } from './decodePhoto.ts';
 
 export const PURGE_INTERVAL_MS = 10 * 60 * 1000;
+// A timer may fire late, so a purge looks past the next one.
+const PURGE_AHEAD_MS = 2 * PURGE_INTERVAL_MS;
 
 export type PhotoStore = {
   save: (photo: Photo) => Promise<void>;
-  /** Deletes every photo that would expire before the next purge, and every file with no row. */
+  /** Deletes every photo that is about to expire, and every file with no row. */
   purge: () => Promise<void>;
 };
 
@@ -37,14 +39,14 @@ export function createPhotoStore(database: Database, folder: string, clock: Cloc
 
   // Files go before rows, so that a locked or full database cannot keep a photo alive.
   async function purge(): Promise<void> {
-    const nextPurge = new Date(clock().getTime() + PURGE_INTERVAL_MS);
+    const horizon = new Date(clock().getTime() + PURGE_AHEAD_MS);
     const files = await readdir(folder);
-    const kept = new Set(listKeysExpiringAfter(database, nextPurge));
+    const kept = new Set(listKeysExpiringAfter(database, horizon));
     const expired = files.filter((file) => !kept.has(file));
     await Promise.all(
       expired.map((file) => rm(path.join(folder, file), { force: true, recursive: true })),
     );
-    deleteUploadsExpiringBy(database, nextPurge);
+    deleteUploadsExpiringBy(database, horizon);
   }
 
   return { save, purge };

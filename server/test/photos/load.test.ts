@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { expect, onTestFinished, test } from 'vitest';
 import { MAX_PHOTOS_IN_HAND } from '../../middleware/photoAdmission.ts';
 import { createPhotoQueue, MAX_WAIT_MS } from '../../photos/photoQueue.ts';
+import { eventually } from '../support/eventually.ts';
 import { createFakeIdentifier } from '../support/fakeIdentifier.ts';
-import { createJpeg } from '../support/photos.ts';
+import { createJpeg, photoForm } from '../support/photos.ts';
 import { serverForTest } from '../support/serverForTest.ts';
 
 const jpeg = await createJpeg();
-const PATIENTLY = { timeout: 30_000 };
 
 /** Sends 300 photos at once to a model that answers none of them until it is released. */
 async function floodedServer() {
@@ -24,7 +26,7 @@ async function floodedServer() {
     return flood;
   };
   onTestFinished(drain);
-  await vi.waitFor(() => expect(replies).toHaveLength(300 - MAX_PHOTOS_IN_HAND), PATIENTLY);
+  await eventually(() => expect(replies).toHaveLength(300 - MAX_PHOTOS_IN_HAND));
   return { server, replies, drain };
 }
 
@@ -60,40 +62,40 @@ test('photos are taken again after a flood', async () => {
   expect((await server.postPhoto(jpeg)).status).toBe(200);
 });
 
-/** A queue whose places are taken by two photos until it is released. */
-function busyQueue(clock = () => new Date()) {
-  const identifier = createFakeIdentifier();
-  const release = identifier.hold();
-  const queue = createPhotoQueue({
-    identifier,
-    photoStore: { save: async () => {} },
-    clock,
-    log: () => {},
-  });
-  queue(jpeg, () => false);
-  queue(jpeg, () => false);
-  return { queue, identifier, release };
+/** Sends a whole photo and hangs up, as a phone does when its user cancels. */
+async function sendAndHangUp(server) {
+  const form = new Response(photoForm(jpeg));
+  const headers = { 'X-Device-Id': randomUUID(), 'Content-Type': form.headers.get('Content-Type') };
+  const upload = request(`${server.url}/identify`, { method: 'POST', headers });
+  upload.end(Buffer.from(await form.arrayBuffer()), () => upload.socket.end());
+  await once(upload, 'error');
+  await eventually(() => expect(server.logLines.join()).toContain('cancelled'));
 }
 
 test('a photo that is cancelled while it waits never reaches the model', async () => {
-  const { queue, identifier, release } = busyQueue();
-  const caller = new AbortController();
-  const waiting = queue(jpeg, () => caller.signal.aborted);
+  const server = await serverForTest();
+  const release = server.identifier.hold();
+  const ahead = [server.postPhoto(jpeg), server.postPhoto(jpeg)];
+  await eventually(() => expect(server.identifier.photosSeen).toBe(2));
 
-  caller.abort();
+  await sendAndHangUp(server);
   release();
+  await Promise.all(ahead);
+  await server.postPhoto(jpeg);
 
-  await expect(waiting).rejects.toThrow();
-  expect(identifier.photosSeen).toBeLessThan(3);
+  expect(server.identifier.photosSeen).toBe(3);
 });
 
 test('a photo that has waited too long is refused before the app gives up', async () => {
   let now = 0;
-  const { queue, release } = busyQueue(() => new Date(now));
-  const waiting = queue(jpeg, () => false);
+  const identifier = createFakeIdentifier();
+  const release = identifier.hold();
+  const photoStore = { save: async () => {} };
+  const queue = createPhotoQueue({ identifier, photoStore, clock: () => new Date(now) });
+  const inTurn = Array.from({ length: 3 }, () => queue(jpeg, () => false));
 
   now = MAX_WAIT_MS + 1;
   release();
 
-  await expect(waiting).rejects.toMatchObject({ code: 'busy' });
+  await expect(inTurn.at(-1)).rejects.toMatchObject({ code: 'busy' });
 });

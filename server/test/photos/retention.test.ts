@@ -5,6 +5,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createPhotoStore, PURGE_INTERVAL_MS } from '../../photos/photoStore.ts';
 import { HOUR_MS } from '../../utils/clock.ts';
 import { createSeededDataDir } from '../support/dataDir.ts';
+import { eventually } from '../support/eventually.ts';
 import { picture } from '../support/photos.ts';
 import { serverForTest } from '../support/serverForTest.ts';
 
@@ -32,7 +33,7 @@ test('acceptance check 11: an upload and its row are gone after 48 hours', async
 
   runPurgeJobAfter(server, 48 * HOUR_MS);
 
-  await vi.waitFor(() => expect([server.storedPhotos(), uploadRows(server)]).toEqual([[], []]));
+  await eventually(() => expect([server.storedPhotos(), uploadRows(server)]).toEqual([[], []]));
 });
 
 test('an upload expires 48 hours after it was made', async () => {
@@ -40,12 +41,12 @@ test('an upload expires 48 hours after it was made', async () => {
   expect(Date.parse(row.expires_at) - Date.parse(row.created_at)).toBe(48 * HOUR_MS);
 });
 
-test('a photo that would expire before the next purge goes in this one', async () => {
+test('a photo that would expire before a late next purge goes in this one', async () => {
   const server = await serverWithOnePhoto();
 
-  runPurgeJobAfter(server, 48 * HOUR_MS - PURGE_INTERVAL_MS);
+  runPurgeJobAfter(server, 48 * HOUR_MS - 1.5 * PURGE_INTERVAL_MS);
 
-  await vi.waitFor(() => expect(server.storedPhotos()).toEqual([]));
+  await eventually(() => expect(server.storedPhotos()).toEqual([]));
 });
 
 test('a fresh photo outlasts a purge', async () => {
@@ -66,7 +67,7 @@ test("a console's write lock does not keep a photo alive", async () => {
 
   runPurgeJobAfter(server, 48 * HOUR_MS);
 
-  await vi.waitFor(() => expect(server.storedPhotos()).toEqual([]));
+  await eventually(() => expect(server.storedPhotos()).toEqual([]));
 });
 
 test('the purge survives a missing file', async () => {
@@ -75,7 +76,7 @@ test('the purge survives a missing file', async () => {
 
   runPurgeJobAfter(server, 48 * HOUR_MS);
 
-  await vi.waitFor(() => expect(uploadRows(server)).toEqual([]));
+  await eventually(() => expect(uploadRows(server)).toEqual([]));
 });
 
 test('a file with no row is swept before the server listens', async () => {

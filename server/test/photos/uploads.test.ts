@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import sharp from 'sharp';
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
+import { eventually } from '../support/eventually.ts';
 import { createJpeg, picture } from '../support/photos.ts';
 import { serverForTest } from '../support/serverForTest.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -96,7 +97,7 @@ test('an upload that is broken off leaves nothing behind', async () => {
 
   upload.write(jpeg, () => upload.destroy());
   await once(upload, 'error');
-  await vi.waitFor(() => expect(server.logLines).toHaveLength(1));
+  await eventually(() => expect(server.logLines).toHaveLength(1));
 
   expect(server.storedPhotos()).toEqual([]);
 });

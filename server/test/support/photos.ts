@@ -7,3 +7,10 @@ export function picture(width = 320, height = 240) {
 }
 
 export const createJpeg = () => picture().jpeg().toBuffer();
+
+export function photoForm(bytes, regionId = 'LT-13') {
+  const form = new FormData();
+  form.set('regionId', regionId);
+  form.set('photo', new Blob([bytes], { type: 'image/jpeg' }), 'holiday.jpg');
+  return form;
+}

@@ -6,6 +6,7 @@ import { serve } from '../../serve.ts';
 import { readSettings } from '../../settings.ts';
 import { createSeededDataDir } from './dataDir.ts';
 import { createFakeIdentifier } from './fakeIdentifier.ts';
+import { photoForm } from './photos.ts';
 
 /**
  * The real server on real SQL and a free port, with a fake model and a clock that can be moved.
@@ -53,12 +54,8 @@ export async function startTestServer(environment = {}) {
         body: JSON.stringify(body),
         headers: { 'Content-Type': 'application/json', ...headers },
       }),
-    postPhoto(bytes, { regionId = 'LT-13', ...options } = {}) {
-      const form = new FormData();
-      form.set('regionId', regionId);
-      form.set('photo', new Blob([bytes], { type: 'image/jpeg' }), 'holiday.jpg');
-      return send('/identify', { method: 'POST', body: form, ...options });
-    },
+    postPhoto: (bytes, { regionId, ...options } = {}) =>
+      send('/identify', { method: 'POST', body: photoForm(bytes, regionId), ...options }),
     storedPhotos: () => readdirSync(path.join(dataDir, 'uploads')),
     advanceClock(milliseconds) {
       now += milliseconds;
