@@ -52,6 +52,7 @@ test.each([
   ['a note of 201 characters', { note: 'x'.repeat(201) }],
   ['an unknown category', { suggestedCategoryId: 'compost' }],
   ['an unknown region', { regionId: 'FR-75' }],
+  ["an item key that would clear the maintainer's terminal", { scanItemKey: '\u001b[2J' }],
   ['an id that is no UUID', { id: '7' }],
 ])('a report with %s is refused', async (_, fields) => {
   const server = await serverForTest();
