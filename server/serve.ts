@@ -12,8 +12,13 @@ import type { Settings } from './settings.ts';
 import type { Clock } from './utils/clock.ts';
 import type { Log } from './utils/log.ts';
 
-// A stalled upload holds one of the places for photos, and the app has given up by then.
-const TIMEOUTS = { requestTimeout: 25_000, connectionsCheckingInterval: 1000 };
+const TIMEOUTS = {
+  // A stalled upload holds one of the places for photos, and the app has given up by then.
+  requestTimeout: 25_000,
+  connectionsCheckingInterval: 1000,
+  // Longer than a proxy's usual minute, or it would now and then reuse a closing connection.
+  keepAliveTimeout: 65_000,
+};
 
 export type RunningServer = {
   port: number;

@@ -8,7 +8,7 @@ const IPV6_NETWORK_BYTES = 8;
 
 type Limits = { perDevice: number; perAddress: number };
 
-/** A refused request costs the device nothing, but still counts against its address. */
+/** A request that fails costs the device nothing, but still counts against its address. */
 export function limitPerHour({ perDevice, perAddress }: Limits, clock: Clock): RequestHandler {
   const takeDeviceUse = createHourlyLimit(perDevice, clock);
   const takeAddressUse = createHourlyLimit(perAddress, clock);
