@@ -1,14 +1,11 @@
-import { readFileSync } from 'node:fs';
 import { MATERIAL_IDS } from '@binocle/common';
 import { describe, expect, test } from 'vitest';
+import { readRecipes } from '../support/recipes.ts';
 import { serverForTest } from '../support/serverForTest.ts';
 import { bankList, bankRows } from './support/files.ts';
 import { importerForTest } from './support/importer.ts';
 
-const MANUAL = readFileSync(new URL('../../../docs/dropoff.md', import.meta.url), 'utf8');
-const RECIPES = Object.fromEntries(
-  [...MANUAL.matchAll(/```sql\n-- (.*)\n([^`]*)```/g)].map(([, title, sql]) => [title, sql]),
-);
+const recipes = readRecipes('dropoff.md');
 
 async function consoleWithOneBank() {
   const server = await serverForTest();
@@ -23,17 +20,19 @@ async function consoleWithOneBank() {
 describe("the manual's recipes", () => {
   test('find the points at a place', async () => {
     const { ask } = await consoleWithOneBank();
-    expect(ask(RECIPES['Find the points at a place'])).toMatchObject([{ id: '53.80000_-1.55000' }]);
+    expect(ask(recipes.get('Find the points at a place'))).toMatchObject([
+      { id: '53.80000_-1.55000' },
+    ]);
   });
 
   test('list the sources', async () => {
     const { ask } = await consoleWithOneBank();
-    expect(ask(RECIPES['List the sources'])).toMatchObject([{ name: 'banks.csv', sites: 1 }]);
+    expect(ask(recipes.get('List the sources'))).toMatchObject([{ name: 'banks.csv', sites: 1 }]);
   });
 
   test('show where a point came from', async () => {
     const { ask } = await consoleWithOneBank();
-    expect(ask(RECIPES['See what each source says about a point'])).toMatchObject([
+    expect(ask(recipes.get('See what each source says about a point'))).toMatchObject([
       { source: 'banks.csv', materials: 'glass' },
     ]);
   });
@@ -49,19 +48,19 @@ describe("the manual's recipes", () => {
     ['Remove it', []],
   ])('"%s" shows at once', async (title, expected) => {
     const { exec, served } = await consoleWithOneBank();
-    exec(RECIPES[title]);
+    exec(recipes.get(title));
     expect(await served()).toMatchObject(expected);
   });
 
   test('keep an earlier edit of the same point', async () => {
     const { exec, served } = await consoleWithOneBank();
-    exec(RECIPES['Change its hours'] + RECIPES['Move it']);
+    exec(recipes.get('Change its hours') + recipes.get('Move it'));
     expect(await served()).toMatchObject([{ lat: 53.8004, openingHours: 'Mo-Sa 08:00-20:00' }]);
   });
 
   test('undo an edit', async () => {
     const { exec, served } = await consoleWithOneBank();
-    exec(RECIPES['Remove it'] + RECIPES['Undo every edit of it']);
+    exec(recipes.get('Remove it') + recipes.get('Undo every edit of it'));
     expect(await served()).toMatchObject([{ name: 'Site 1' }]);
   });
 });
@@ -84,7 +83,7 @@ describe('with foreign keys off, the console', () => {
 
   test('refuses to change an override to a bad category', async () => {
     const { exec } = await consoleWithOneBank();
-    exec(RECIPES['Add a point']);
+    exec(recipes.get('Add a point'));
     expect(() => exec("UPDATE dropoff_overrides SET categories = 'x'")).toThrow('Unknown category');
   });
 
