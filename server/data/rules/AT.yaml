@@ -44,7 +44,6 @@ AT:
     disposable_plastic: plastic
     compostable_plastic: plastic
     coffee_capsule: { stream: residual, except: { emptied: light_packaging } }
-    small_plastic_object: { stream: residual, except: { too_big: recycling_centre } }
     empty_paint_tin: { stream: metal, except: { not_empty: hazardous } }
     drinking_glass: { stream: residual, except: { large_amount: recycling_centre } }
     ceramics: { stream: residual, except: { large_amount: recycling_centre } }
@@ -60,7 +59,6 @@ AT:
     paper_hand_towel: residual
     paper_plate: { stream: residual, except: { clean_and_dry: paper } }
     playing_cards: { stream: paper, except: { foil_or_glitter: residual } }
-    empty_glue_container: { stream: plastic, except: { not_empty: hazardous } }
     glue_stick: { stream: residual, except: { fully_empty: plastic } }
     acrylic_sheet: { stream: residual, except: { too_big: recycling_centre } }
     cd: { stream: recycling_centre, except: { small_amount: residual } }
@@ -104,12 +102,8 @@ AT:
     # Hazards.
     lighter: { stream: hazardous, except: { fully_empty: residual } }
     cytotoxic_medicine: hazardous # unsourced
-    damaged_battery: hazardous # unsourced
     dead_animal: ask_first
-    oil_tank: ask_first # unsourced
-    radioactive_item: ask_first # unsourced
     railway_sleeper: ask_first # unsourced
-    scrap_vehicle: ask_first # unsourced
 
 # Meat, fish and small bones go with the organic waste in Linz, and by these:
 # https://www.salzburg.gv.at/kommunikation/marketing/nachhaltig/muelltrennentipps
@@ -174,7 +168,7 @@ AT-4: # Oberösterreich: the rules are those of Linz's list
     compostable_capsule: recycling_centre
     compostable_bag: { stream: food, except: { no_such_bin: plastic } }
     paper_napkin: residual
-    mirror: { stream: recycling_centre, except: { small_amount: residual } }
+    mirror: { stream: recycling_centre, except: { small_item: residual } }
     wallet: { stream: residual, except: { still_usable: textiles } }
     # Unlike make-up and oils, what one washes with is not handed in.
     bath_salts: residual
@@ -186,12 +180,12 @@ AT-4: # Oberösterreich: the rules are those of Linz's list
     candle_glass: { stream: glass, except: { not_empty: residual } }
     preserving_jar: glass
     # The ASZ collects household goods of hard plastic.
-    food_storage_box: { stream: recycling_centre, except: { small_amount: residual } }
-    outdoor_toy: { stream: recycling_centre, except: { small_amount: residual } }
-    plastic_bucket: { stream: recycling_centre, except: { small_amount: residual } }
-    plastic_hanger: { stream: recycling_centre, except: { small_amount: residual } }
-    plastic_toy: { stream: recycling_centre, except: { small_amount: residual } }
-    watering_can: { stream: recycling_centre, except: { small_amount: residual } }
+    food_storage_box: { stream: recycling_centre, except: { small_item: residual } }
+    outdoor_toy: { stream: recycling_centre, except: { small_item: residual } }
+    plastic_bucket: { stream: recycling_centre, except: { small_item: residual } }
+    plastic_hanger: { stream: recycling_centre, except: { small_item: residual } }
+    plastic_toy: { stream: recycling_centre, except: { small_item: residual } }
+    watering_can: { stream: recycling_centre, except: { small_item: residual } }
     # It also collects wax, wood and the smallest pieces of metal.
     candle: recycling_centre
     wooden_hanger: recycling_centre
@@ -276,7 +270,7 @@ AT-9: # Wien
     carpet: { stream: residual, except: { too_big: bulky } }
     rug: { stream: residual, except: { too_big: bulky } }
     cd: recycling_centre
-    clay_pot: { stream: recycling_centre, except: { small_amount: residual } }
+    clay_pot: { stream: recycling_centre, except: { small_item: residual } }
     empty_paint_tub: { stream: recycling_centre, except: { not_empty: hazardous } }
     # Dry food that is more than plain plant matter, which the list does not name.
     biscuit: residual

@@ -63,14 +63,12 @@ CH:
     laminated_wrapper: { stream: residual, except: { ch_plastics_bag: plastic_film } }
     foam_packaging: residual
     blister_pack: { stream: residual, except: { medicine_left: medicines } } # unsourced
-    small_plastic_object: { stream: residual, except: { too_big: bulky } }
     large_plastic_object: bulky
     pvc_object: { stream: residual, except: { too_big: bulky } }
     drink_can: metal
     empty_aerosol: hazardous
     empty_paint_tin: hazardous
     large_metal_object: scrap_metal
-    glass_bottle: { stream: glass, except: { refillable: deposit_glass } }
     wine_bottle: { stream: coloured_glass, except: { refillable: deposit_glass } }
     beer_bottle: { stream: coloured_glass, except: { refillable: deposit_glass } }
     drinking_glass: recycling_centre
@@ -89,7 +87,6 @@ CH:
     woody_garden_waste: { stream: garden, except: { large_amount: green_waste, no_such_bin: green_waste } }
     invasive_plant: { stream: residual, except: { large_amount: ask_first } }
     aerosol: hazardous
-    treated_wood: recycling_centre # unsourced
   items:
     sticky_note: residual
     frozen_food_box: residual
@@ -106,7 +103,8 @@ CH:
     empty_cream_charger: { stream: shop_return, except: { not_empty: hazardous } }
     bottle_crate: { stream: bulky, except: { deposit_mark: deposit_glass } } # The exception is unsourced
     scrap_vehicle: ask_first # unsourced
-    broken_bottle: glass
+    glass_bottle: { stream: glass, except: { refillable: deposit_glass } }
+    glass_juice_bottle: { stream: glass, except: { refillable: deposit_glass } }
     tea_bag: { stream: food, except: { ch_refused: residual, no_food_collection: residual } }
     diseased_plant: { stream: garden, except: { ch_refused: residual } }
     christmas_tree: { stream: garden, except: { ch_refused: residual } }
@@ -114,9 +112,12 @@ CH:
     firewood: green_waste
     potting_compost: { stream: residual, except: { large_amount: recycling_centre } }
     dead_animal: ask_first # https://www.zebazug.ch/entsorgen/abfallarten/tierkadaver
-    radioactive_item: ask_first # unsourced
-    oil_tank: ask_first # unsourced
     gas_bottle: { stream: hazardous, except: { deposit_mark: shop_return } } # unsourced
+    plastic_toy: { stream: residual, except: { too_big: bulky } }
+    outdoor_toy: { stream: residual, except: { too_big: bulky } }
+    plastic_plant_pot: { stream: residual, except: { too_big: bulky } }
+    other_plastic: { stream: residual, except: { too_big: bulky } }
+    cleaner_bottle: { stream: plastic_bottles, except: { not_empty: hazardous, ch_plastics_bag: plastic } }
 
 # Names: https://fr.readkong.com/page/guide-des-dechets-des-menages-que-trier-et-comment-6502843
 # and https://www.memodechets.ch/MemoDechets/Haute-Sorne-Undervelier. Those not found there are model-written.

@@ -40,7 +40,7 @@ DE:
     bulky: { category: dropoff_other, name: Sperrmüll, note: bulky_pickup, takes: [bulky] }
     shop: { category: dropoff_other, name: Rückgabe im Handel, note: seller_take_back, takes: [shop_return] }
   kinds:
-    receipt: { stream: residual, except: { de_blue_receipt: paper } } # The exception is unsourced
+    receipt: residual # Blue ones too, says the Umweltbundesamt: https://print.de/?p=87757
     paper_cup: light_packaging
     paper_tableware: { stream: residual, except: { packaging: light_packaging } }
     composite_packaging: light_packaging
@@ -50,11 +50,9 @@ DE:
     # The big makers pay for their collection: https://www.gruener-punkt.de/de/kaffeekapseln-entsorgen
     # That EU law has made all of them packaging since August 2026 is unsourced.
     coffee_capsule: light_packaging
-    small_plastic_object: { stream: residual, except: { too_big: recycling_centre } }
     empty_paint_tin: { stream: metal, except: { not_empty: hazardous } }
-    small_metal_object: { stream: scrap_metal, except: { small_amount: residual } }
-    glass_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
-    flat_glass: { stream: recycling_centre, except: { small_amount: residual } }
+    small_metal_object: { stream: scrap_metal, except: { small_item: residual } }
+    flat_glass: { stream: recycling_centre, except: { small_item: residual } }
     ceramics: { stream: residual, except: { large_amount: recycling_centre } }
     # Not the Biotonne's `unless`: with no such bin, food and garden waste go to different places.
     fruit_vegetable: { stream: food, except: { no_such_bin: residual } }
@@ -67,7 +65,7 @@ DE:
     cooking_oil: { stream: cooking_oil, except: { small_amount: residual } } # Handing it in is unsourced
     cut_flowers: { stream: garden, except: { no_such_bin: residual } }
     soft_garden_waste: { stream: garden, except: { large_amount: green_waste, no_such_bin: green_waste } }
-    invasive_plant: { stream: residual, except: { large_amount: ask_first } } # unsourced
+    invasive_plant: { stream: residual, except: { large_amount: ask_first } } # https://www.ndr.de/nachrichten/schleswig-holstein/Riesenbaerenklau-im-Garten-loswerden,regionkielnews616.html
     filled_bedding: { stream: residual, except: { de_feathers: textiles, too_big: bulky } }
     sharps: { stream: residual, except: { de_no_sharps_container: sharps } }
     treated_wood: recycling_centre
@@ -76,23 +74,21 @@ DE:
     paper_straw: residual
     paper_tablecloth: residual
     empty_paint_tub: { stream: plastic, except: { not_empty: hazardous } }
-    empty_glue_container: { stream: plastic, except: { not_empty: hazardous } }
-    plastic_canister: { stream: plastic_bottles, except: { not_empty: hazardous } }
     nursery_pot: { stream: plastic, except: { not_packaging: residual } }
     bin_liner: residual
     plastic_straw: { stream: residual, except: { packaging: plastic } }
     compostable_bag: { stream: residual, except: { packaging: plastic } }
     compostable_cutlery: residual
     other_bioplastic: { stream: residual, except: { packaging: plastic } }
-    bottle_crate: { stream: deposit_plastic, except: { no_deposit_mark: recycling_centre } } # unsourced
+    bottle_crate: { stream: deposit_plastic, except: { no_deposit_mark: recycling_centre } } # https://www.zdf.de/nachrichten/heute/umweltbundesamt-unterstuetzt-forderung-der-brauereien-nach-pfanderhoehung-100.html
     cd: { stream: recycling_centre, except: { small_amount: residual } }
     screw: { stream: residual, except: { large_amount: scrap_metal } }
     paper_clip: { stream: residual, except: { large_amount: scrap_metal } }
     hairpin: { stream: residual, except: { large_amount: scrap_metal } }
     steel_wool: { stream: residual, except: { large_amount: scrap_metal } }
     glass_jar: { stream: glass, except: { deposit_mark: deposit_glass } }
-    glass_medicine_bottle: glass
-    broken_bottle: glass
+    glass_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
+    glass_juice_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
     # The yellow bin takes all packaging that is not paper or glass.
     ceramic_packaging: light_packaging
     textile_packaging: light_packaging
@@ -106,15 +102,14 @@ DE:
     shrub: { stream: green_waste, except: { small_amount: garden } }
     diseased_plant: residual # https://www.nuernberg.de/internet/abfallwirtschaft/biomuell.html
     potting_compost: { stream: garden, except: { large_amount: recycling_centre, no_such_bin: residual } }
+    sharps_box: residual
     cytotoxic_medicine: hazardous
     lighter: { stream: hazardous, except: { fully_empty: residual } }
     gas_bottle: { stream: hazardous, except: { deposit_mark: shop_return } } # unsourced
     co2_cylinder: { stream: hazardous, except: { still_usable: shop_return } } # unsourced
-    damaged_battery: hazardous # unsourced
     dead_animal: ask_first
     oil_tank: ask_first
-    radioactive_item: ask_first # unsourced
-    scrap_vehicle: ask_first # unsourced
+    windscreen: recycling_centre # unsourced
 
 de-gelbe-tonne:
   parent: DE
@@ -137,10 +132,10 @@ de-wertstofftonne:
   kinds:
     household_film: plastic_film
     disposable_plastic: plastic
-    small_plastic_object: { stream: plastic, except: { too_big: recycling_centre } }
-    small_metal_object: { stream: metal, except: { too_big: scrap_metal } }
+    small_plastic_object: plastic
+    small_metal_object: metal
     cookware: metal
-    blade: { stream: metal, except: { too_big: scrap_metal } }
+    blade: metal
   items:
     nursery_pot: plastic
     dish_brush: plastic
@@ -148,16 +143,32 @@ de-wertstofftonne:
     shower_curtain: plastic
     laundry_basket: { stream: plastic, except: { too_big: recycling_centre } }
     storage_crate: { stream: plastic, except: { too_big: recycling_centre } }
+    plastic_toy: { stream: plastic, except: { too_big: recycling_centre } }
+    outdoor_toy: { stream: plastic, except: { too_big: recycling_centre } }
+    plastic_plant_pot: { stream: plastic, except: { too_big: recycling_centre } }
+    other_plastic: { stream: plastic, except: { too_big: recycling_centre } }
+    other_metal: { stream: metal, except: { too_big: scrap_metal } }
+    saw: { stream: metal, except: { too_big: scrap_metal } }
+    axe: { stream: metal, except: { too_big: scrap_metal } }
 
 de-wertstofftonne-by-name: # The bin is called so, but no source says what it takes
   parent: DE
   bins:
     packaging: { category: recycling, name: Wertstofftonne }
   kinds:
-    small_plastic_object: { stream: residual, except: { de_takes_non_packaging: plastic, too_big: recycling_centre } }
-    small_metal_object: { stream: scrap_metal, except: { de_takes_non_packaging: metal, small_amount: residual } }
+    small_plastic_object: { stream: residual, except: { de_takes_non_packaging: plastic } }
+    small_metal_object: { stream: scrap_metal, except: { de_takes_non_packaging: metal, small_item: residual } }
     cookware: { stream: scrap_metal, except: { de_takes_non_packaging: metal } }
     blade: { stream: scrap_metal, except: { de_takes_non_packaging: metal } }
+  items:
+    plastic_toy: { stream: residual, except: { de_takes_non_packaging: plastic, too_big: recycling_centre } }
+    outdoor_toy: { stream: residual, except: { de_takes_non_packaging: plastic, too_big: recycling_centre } }
+    plastic_plant_pot: { stream: residual, except: { de_takes_non_packaging: plastic, too_big: recycling_centre } }
+    other_plastic: { stream: residual, except: { de_takes_non_packaging: plastic, too_big: recycling_centre } }
+    screw: { stream: residual, except: { de_takes_non_packaging: metal, large_amount: scrap_metal } }
+    paper_clip: { stream: residual, except: { de_takes_non_packaging: metal, large_amount: scrap_metal } }
+    hairpin: { stream: residual, except: { de_takes_non_packaging: metal, large_amount: scrap_metal } }
+    steel_wool: { stream: residual, except: { de_takes_non_packaging: metal, large_amount: scrap_metal } }
 
 # Packaging is brought. A district with no source of its own rests on a press survey of March 2024:
 # https://www.pnp.de/nachrichten/bayern/plastikmuell-in-bayern-mehrere-kommunen-noch-immer-ohne-gelbe-saecke-oder-tonnen-15717807
@@ -169,7 +180,7 @@ de-bring:
 de-donau-wald: # ZAW Donau-Wald keeps its bring system at least until the end of 2027
   parent: de-bring
   bins:
-    packaging: { category: recycling, name: Recyclinghof, dropoff: true, note: de_bring, source: https://www.awg.de/gelbe-tonne }
+    packaging: { category: recycling, name: Verpackungen am Recyclinghof, dropoff: true, note: de_bring, source: https://www.awg.de/gelbe-tonne }
     centre: { category: dropoff_other, name: Recyclinghof, note: recycling_centre, source: https://www.awg.de/gelbe-tonne }
 
 de-region-trier: # A.R.T. has shared containers for food waste, which take no garden waste
@@ -1387,7 +1398,7 @@ DE-08115: # Böblingen
   bins:
     general: { category: general, name: Restmüll, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/abfall_io_graphql }
     # The orange Wertstofftonne is a paid extra, meant for what is not packaging.
-    packaging: { category: recycling, name: Wertstoffhof, dropoff: true, note: de_bring, source: https://www.awb-bb.de/zwei+pop-up-wertstoffhoefe+in+weissach+und+flacht.html }
+    packaging: { category: recycling, name: Verpackungen am Wertstoffhof, dropoff: true, note: de_bring, source: https://www.awb-bb.de/zwei+pop-up-wertstoffhoefe+in+weissach+und+flacht.html }
     food: { category: food, name: Biomüll, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/abfall_io_graphql }
 
 DE-08116: # Esslingen
@@ -1462,6 +1473,8 @@ DE-08212: # Karlsruhe (Stadt)
   kinds:
     soft_garden_waste: green_waste # https://ka.stadtwiki.net/Entsorgung_und_Abfall
     woody_garden_waste: green_waste
+  items:
+    diseased_plant: residual
 
 DE-08215: # Karlsruhe (Landkreis)
   parent: de-wertstofftonne
@@ -1667,7 +1680,7 @@ DE-09171: # Altötting
   authority: { name: Landratsamt Altötting, url: https://lra-aoe.de }
   bins:
     # There is no Biotonne. Six of the sites take food waste.
-    food: { category: food, name: Wertstoffhof, dropoff: true, note: recycling_centre, source: https://www.rgk-bayern.de/aktuelles/meldungen/detail/lkr-altoetting-sechs-wertstoffhoefe-nehmen-bioabfall-an }
+    food: { category: food, name: Bioabfall am Wertstoffhof, dropoff: true, note: recycling_centre, source: https://www.rgk-bayern.de/aktuelles/meldungen/detail/lkr-altoetting-sechs-wertstoffhoefe-nehmen-bioabfall-an }
   without: [garden]
   kinds:
     fruit_vegetable: food
@@ -1795,7 +1808,7 @@ DE-09263: # Straubing
   authority: { name: ZAW-SR Straubing, url: https://www.zaw-sr.de }
   bins:
     general: { category: general, name: Restmüll, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/zaw_sr_de }
-    packaging: { category: recycling, name: Wertstoffhof, dropoff: true, note: de_bring, source: https://www.zaw-sr.de/abfalltonnen/wertstoffhof-oder-gelbe-tonne }
+    packaging: { category: recycling, name: Verpackungen am Wertstoffhof, dropoff: true, note: de_bring, source: https://www.zaw-sr.de/abfalltonnen/wertstoffhof-oder-gelbe-tonne }
     paper: { category: paper, name: Papier, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/zaw_sr_de.py }
     food: { category: food, name: Biotonne, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/zaw_sr_de.py }
 
@@ -1854,7 +1867,7 @@ DE-09278: # Straubing-Bogen
   authority: { name: ZAW-SR Straubing, url: https://www.zaw-sr.de }
   bins:
     general: { category: general, name: Restmüll, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/zaw_sr_de }
-    packaging: { category: recycling, name: Wertstoffhof, dropoff: true, note: de_bring, source: https://www.zaw-sr.de/abfalltonnen/wertstoffhof-oder-gelbe-tonne }
+    packaging: { category: recycling, name: Verpackungen am Wertstoffhof, dropoff: true, note: de_bring, source: https://www.zaw-sr.de/abfalltonnen/wertstoffhof-oder-gelbe-tonne }
     paper: { category: paper, name: Papier, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/zaw_sr_de.py }
     food: { category: food, name: Biotonne, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/zaw_sr_de.py }
 

@@ -74,7 +74,6 @@ DK:
   items:
     wallpaper: recycling_centre
     paper_bag: paper
-    packing_paper: paper # unsourced
     flour_bag: residual
     pill_bottle: { stream: plastic, except: { medicine_left: medicines } }
     empty_paint_tub: hazardous
@@ -128,7 +127,7 @@ DK-0101: # København
     hardback_book: paper
     gift_wrap: { stream: paper, except: { foil_or_glitter: residual } }
     kitchen_paper: { stream: residual, except: { greasy: food } }
-    pizza_box: cardboard
+    pizza_box: { stream: cardboard, except: { food_stuck: residual } }
     blade: metal
     ceramics: hazardous
     heatproof_glass: residual
@@ -136,7 +135,7 @@ DK-0101: # København
     invasive_plant: residual
     nappy: { stream: residual, except: { nappy_bin: nappies } }
   items:
-    greasy_pizza_box: { stream: cardboard, except: { not_empty: residual } }
+    greasy_pizza_box: { stream: cardboard, except: { food_stuck: residual } }
     toothbrush: residual
     polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
     bicycle_tyre: residual
@@ -159,10 +158,10 @@ DK-0147: # Frederiksberg
     small_electrical: { category: electrical, name: Småt elektronik, colour: "#F0910A", note: dk_small_electrical, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
     bulky: { category: dropoff_other, name: Storskrald, note: bulky_pickup, source: https://github.com/briis/affalddk/blob/main/tests/data/smoketest_fractions.json }
   kinds:
-    pizza_box: cardboard
+    pizza_box: { stream: cardboard, except: { food_stuck: residual } }
     shoes: { stream: textiles, except: { worn_out: recycling_centre } }
   items:
-    greasy_pizza_box: { stream: cardboard, except: { not_empty: residual } }
+    greasy_pizza_box: { stream: cardboard, except: { food_stuck: residual } }
 
 DK-0151: # Ballerup
   parent: DK
@@ -286,10 +285,10 @@ DK-0167: # Hvidovre
   parent: DK
   authority: { name: Hvidovre Kommune, url: https://www.hvidovre.dk/borger/affald-og-genbrug }
   kinds:
-    pizza_box: cardboard
+    pizza_box: { stream: cardboard, except: { food_stuck: residual } }
     filled_bedding: { stream: residual, except: { too_big: recycling_centre } }
   items:
-    greasy_pizza_box: { stream: cardboard, except: { not_empty: residual } }
+    greasy_pizza_box: { stream: cardboard, except: { food_stuck: residual } }
     toothbrush: residual
     polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
 
@@ -357,9 +356,9 @@ DK-0185: # Tårnby
   authority: { name: Tårnby Kommune, url: https://www.taarnby.dk/borger/affald-og-genbrug/ }
   without: [batteries]
   kinds:
-    pizza_box: cardboard
+    pizza_box: { stream: cardboard, except: { food_stuck: residual } }
   items:
-    greasy_pizza_box: { stream: cardboard, except: { not_empty: residual } }
+    greasy_pizza_box: { stream: cardboard, except: { food_stuck: residual } }
     polystyrene_block: { stream: residual, except: { too_big: recycling_centre } }
 
 DK-0187: # Vallensbæk

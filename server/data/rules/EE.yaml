@@ -43,13 +43,11 @@ EE:
     bulky: { category: dropoff_other, name: Suurjäätmed, note: bulky_pickup, takes: [bulky] }
   kinds:
     kitchen_paper: food
-    paper_cup: { stream: residual, except: { clean_and_dry: light_packaging } } # the exception is unsourced
+    paper_cup: { stream: residual, except: { clean_and_dry: light_packaging } } # The exception is unsourced
     composite_packaging: light_packaging
     household_film: { stream: residual, except: { packaging: plastic_film } }
     disposable_plastic: { stream: residual, except: { packaging: plastic } }
-    small_plastic_object: { stream: residual, except: { too_big: recycling_centre } }
     empty_paint_tin: hazardous
-    glass_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
     wine_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
     cut_flowers: food
     soft_garden_waste: { stream: garden, except: { small_amount: food } }
@@ -62,12 +60,14 @@ EE:
     wooden_packaging: light_packaging
     textile_packaging: light_packaging
     empty_paint_tub: hazardous
+    glass_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
     glass_juice_bottle: { stream: deposit_glass, except: { no_deposit_mark: glass } }
     compostable_bag: { stream: residual, except: { caddy_liner: food } }
     wallpaper: { stream: residual, except: { large_amount: recycling_centre } }
     dead_animal: ask_first # unsourced
     scrap_vehicle: ask_first # https://www.kiilivald.ee/keskkond/jaatmete-sorteerimine
     vitamins: residual # https://arhiiv.saartehaal.ee/2017/02/09/jaatmete-sorteerimisest/
+    bin_liner: residual
 
 # Where we know no page of the municipality's own, its contracted collector is the place to check.
 # Contracts in 2026: https://github.com/blackfiska01-hash/ha-jaatmevedu

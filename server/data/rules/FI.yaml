@@ -54,14 +54,12 @@ FI:
     household_film: { stream: residual, except: { packaging: plastic_film } }
     compostable_plastic: { stream: plastic, except: { not_packaging: residual } }
     coffee_capsule: { stream: residual, except: { emptied: plastic } }
-    small_plastic_object: { stream: residual, except: { too_big: recycling_centre } }
     empty_paint_tin: { stream: metal, except: { not_empty: hazardous } }
     small_metal_object: metal
     cookware: { stream: metal, except: { too_big: scrap_metal } }
     blade: metal
-    glass_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
     wine_bottle: { stream: deposit_glass, except: { no_deposit_mark: glass } }
-    flat_glass: { stream: recycling_centre, except: { small_amount: residual } }
+    flat_glass: { stream: recycling_centre, except: { small_item: residual } }
     cooking_oil: { stream: residual, except: { small_amount: food } }
     cut_flowers: food
     soft_garden_waste: { stream: garden, except: { small_amount: food } }
@@ -80,12 +78,13 @@ FI:
     burger_box: { stream: cardboard, except: { food_stuck: residual } }
     popcorn_bag: { stream: cardboard, except: { food_stuck: residual } }
     greasy_pizza_box: { stream: cardboard, except: { food_stuck: residual } } # unsourced
+    card_blister: cardboard
     gift_bag: residual
     padded_envelope: residual # unsourced
     # Plastic
     plastic_plate: { stream: plastic, except: { food_stuck: residual } }
     empty_paint_tub: { stream: plastic, except: { not_empty: hazardous } }
-    empty_glue_container: { stream: plastic, except: { not_empty: hazardous } }
+    bin_liner: residual
     makeup_packaging: residual
     compostable_bag: { stream: plastic, except: { caddy_liner: food, not_packaging: residual } }
     compostable_cutlery: residual
@@ -99,9 +98,10 @@ FI:
     metal_bucket: { stream: metal, except: { too_big: scrap_metal } }
     bicycle_part: { stream: metal, except: { too_big: scrap_metal } }
     saw: scrap_metal
-    # Return machines take only whole containers.
+    # Return machines take only whole drink containers.
     crushed_can: metal
-    broken_bottle: glass
+    glass_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
+    glass_juice_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
     # Soft paper
     tissue: food
     toilet_paper: food
@@ -126,6 +126,9 @@ FI:
     lighter: { stream: hazardous, except: { fully_empty: residual } }
     mercury_thermometer: medicines # https://karkolanapteekki.fi/laakejate
     vitamins: residual # https://karkolanapteekki.fi/laakejate
+    # Cars and their parts
+    scrap_vehicle: shop_return
+    windscreen: recycling_centre # unsourced
 
 FI-aland: # Åland
   parent: FI

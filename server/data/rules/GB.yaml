@@ -45,10 +45,9 @@ GB:
     laminated_wrapper: { stream: residual, except: { clean_and_dry: plastic_film } }
     foam_packaging: residual
     blister_pack: { stream: residual, except: { medicine_left: medicines } }
-    small_plastic_object: { stream: residual, except: { too_big: recycling_centre } }
     drinking_glass: { stream: residual, except: { large_amount: recycling_centre } }
     heatproof_glass: { stream: residual, except: { large_amount: recycling_centre } }
-    flat_glass: { stream: recycling_centre, except: { small_amount: residual } }
+    flat_glass: { stream: recycling_centre, except: { small_item: residual } }
     ceramics: { stream: residual, except: { large_amount: recycling_centre } }
     hard_food_remains: food
     cooking_oil: { stream: cooking_oil, except: { small_amount: residual } }
@@ -56,27 +55,26 @@ GB:
     # Councils that collect small electricals from homes may not take these two.
     printer_cartridge: electrical
     vape: electrical
-    tyre: recycling_centre # unsourced
   items:
-    greasy_pizza_box: { stream: residual, except: { clean_and_dry: cardboard } } # unsourced
     compostable_bag: { stream: residual, except: { gb_caddy_liner: food } } # unsourced
     mirror: { stream: residual, except: { too_big: recycling_centre } }
     broken_bottle: residual # https://www.cornwall.gov.uk/rubbish-recycling-and-waste/recycling/find-out-what-goes-in-each-recycling-container/
     nursery_pot: residual # https://breckland.gov.uk/rubbish/black-bins
     roll_on_deodorant: plastic # https://www.broadland.gov.uk/info/200523/what_you_can_put_in_your_bins/543/what_goes_in_your_grey_recycling_bin
     empty_paint_tub: { stream: recycling_centre, except: { not_empty: hazardous } } # unsourced
+    empty_glue_container: { stream: residual, except: { not_empty: hazardous } } # unsourced
     empty_plastic_capsule: residual # unsourced
     empty_aluminium_capsule: residual # unsourced
     fruit_net: residual # unsourced
     plastic_strapping: residual # unsourced
     windscreen: recycling_centre # unsourced
     tree_stump: green_waste # unsourced
-    fence_panel: recycling_centre # unsourced
-    decking: recycling_centre # unsourced
-    garden_shed: recycling_centre # unsourced
     coconut_shell: residual # unsourced
     empty_cream_charger: hazardous # unsourced
-    radioactive_item: ask_first # unsourced
+    # https://www.conwy.gov.uk/en/Resident/Recycling-and-Waste/Recycling-banks-and-household-recycling-centres/What-items-must-I-pay-to-dispose-of-at-Household-Recycling-Centres1.aspx
+    fence_panel: recycling_centre
+    decking: recycling_centre
+    garden_shed: recycling_centre
 
 gb-england:
   parent: GB
@@ -2350,6 +2348,7 @@ GB-E08000035: # Leeds
   items:
     plastic_tray: { stream: plastic, except: { gb_dark_plastic: residual } }
     meat_tray: { stream: plastic, except: { gb_dark_plastic: residual } }
+    ready_meal_tray: { stream: plastic, except: { gb_dark_plastic: residual } }
     fruit_punnet: { stream: plastic, except: { gb_dark_plastic: residual } }
     plastic_food_container: { stream: plastic, except: { gb_dark_plastic: residual } }
     plastic_packaging: { stream: plastic, except: { gb_dark_plastic: residual } }
@@ -2357,6 +2356,7 @@ GB-E08000035: # Leeds
     plastic_strapping: residual # unsourced
     shredded_paper: residual
     gas_bottle: ask_first
+    coconut_shell: residual # unsourced
 
 GB-E08000036: # Wakefield
   parent: gb-england

@@ -37,14 +37,13 @@ IE:
   kinds:
     kitchen_paper: food
     pizza_box: { stream: cardboard, except: { greasy: food } }
-    greasy_cardboard: { stream: food, except: { clean_and_dry: cardboard, foil_or_glitter: residual } }
+    greasy_cardboard: { stream: food, except: { foil_or_glitter: residual } }
     paper_cup: { stream: residual, except: { certified_compostable: food } }
     paper_tableware: { stream: residual, except: { certified_compostable: food } } # unsourced
     foam_packaging: residual
     blister_pack: { stream: residual, except: { medicine_left: medicines } }
     compostable_plastic: { stream: food, except: { ie_not_certified: residual } }
     coffee_capsule: { stream: residual, except: { certified_compostable: food } }
-    small_plastic_object: { stream: residual, except: { too_big: recycling_centre } } # unsourced
     aluminium_foil: { stream: metal, except: { greasy: residual } }
     empty_aerosol: hazardous
     aerosol: hazardous
@@ -52,7 +51,7 @@ IE:
     printer_cartridge: hazardous # http://laois.ie/departments/environment/waste-recycling/hazardous-waste/
     vape: batteries
   items:
-    greasy_pizza_box: { stream: food, except: { clean_and_dry: cardboard } }
+    greasy_pizza_box: food
     bioplastic_packaging: { stream: residual, except: { certified_compostable: food } }
     other_bioplastic: { stream: residual, except: { certified_compostable: food } }
     aluminium_capsule: residual
@@ -64,8 +63,7 @@ IE:
     empty_paint_tub: { stream: recycling_centre, except: { not_empty: hazardous } } # unsourced
     empty_glue_container: { stream: residual, except: { not_empty: hazardous } } # unsourced
     dead_animal: ask_first # unsourced
-    scrap_vehicle: ask_first # unsourced
-    radioactive_item: ask_first # unsourced
+    tea_light_cup: metal
 
 IE-D-DLR: # Dún Laoghaire-Rathdown
   parent: IE

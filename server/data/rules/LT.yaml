@@ -39,11 +39,9 @@ LT:
   kinds:
     kitchen_paper: food
     composite_packaging: light_packaging
-    small_plastic_object: { stream: residual, except: { too_big: recycling_centre } }
     disc_or_tape: recycling_centre
     empty_aerosol: hazardous
     empty_paint_tin: hazardous
-    glass_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
     hard_food_remains: food
     solid_fat: { stream: food, except: { large_amount: cooking_oil } }
     cut_flowers: food
@@ -58,6 +56,7 @@ LT:
   items:
     wallpaper: recycling_centre
     empty_paint_tub: hazardous
+    glass_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
     glass_juice_bottle: { stream: deposit_glass, except: { no_deposit_mark: glass } }
     candle_glass: { stream: glass, except: { not_empty: residual } }
     dripping: cooking_oil
@@ -279,6 +278,14 @@ lt-plant-food: # The food bin is only for food that comes from plants
     hard_food_remains: residual
     eggshell: residual
     solid_fat: { stream: residual, except: { large_amount: cooking_oil } }
+  items:
+    cheese: residual
+    egg: residual
+    milk: residual
+    yoghurt: residual
+    ice_cream: residual
+    wet_pet_food: residual
+    dripping: cooking_oil
 
 LT-27: # Panevėžio miesto savivaldybė
   parent: lt-panevezys

@@ -46,11 +46,9 @@ LV:
     composite_packaging: { stream: light_packaging, except: { greasy: residual } }
     foam_packaging: residual
     blister_pack: { stream: residual, except: { medicine_left: medicines } } # unsourced
-    small_plastic_object: { stream: residual, except: { too_big: recycling_centre } }
     empty_aerosol: { stream: residual, except: { not_empty: hazardous } }
     aerosol: { stream: hazardous, except: { fully_empty: residual } }
     empty_paint_tin: hazardous
-    glass_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
     # These exceptions are not the BIO bin's `unless`, since garden waste never belongs in general waste.
     fruit_vegetable: { stream: food, except: { no_food_collection: residual } }
     bread_dry_food: { stream: food, except: { no_food_collection: residual } }
@@ -73,12 +71,15 @@ LV:
     plastic_cup_lid: residual
     plastic_bottle_cap: plastic_bottles
     empty_paint_tub: hazardous
+    glass_bottle: { stream: glass, except: { deposit_mark: deposit_glass } }
     glass_juice_bottle: { stream: deposit_glass, except: { no_deposit_mark: glass } }
     milk: residual
     soup: residual
     sauce: residual
     dead_animal: ask_first # unsourced
-    scrap_vehicle: ask_first # unsourced
+    empty_glue_container: { stream: plastic, except: { not_empty: hazardous } }
+    card_blister: light_packaging
+    padded_envelope: light_packaging
 
 # Rīga's three operators share one guide, the source of its rules: https://www.riga.lv/en/waste-sorting-guide
 LV-0001000: # Rīga
@@ -109,12 +110,13 @@ lv-zaao: # ZAAO, in northern Vidzeme
     centre: { category: dropoff_other, name: EKO laukums, note: recycling_centre }
   # Container labels: https://www.firmas.lv/news/post/news5f468702b9b48+zaao-jaunas-konteineru-uzlimes-versis-iedzivotaju-uzmanibu-uz-pareizu-skirosanu
   kinds:
-    small_metal_object: { stream: metal, except: { too_big: scrap_metal } }
+    small_metal_object: metal
     cookware: { stream: metal, except: { too_big: scrap_metal } }
     hard_food_remains: { stream: food, except: { no_food_collection: residual } } # https://zaao.lv/bio-atkritumi/
   items:
     plastic_ketchup_bottle: residual
     plastic_oil_bottle: residual
+    other_metal: { stream: metal, except: { too_big: scrap_metal } }
 
 LV-0024000: # Balvu novads
   parent: lv-zaao
@@ -208,7 +210,7 @@ LV-0043000: # Rēzeknes novads
 
 LV-0037000: # Ludzas novads
   parent: LV
-  authority: { name: ALAAS, url: https://www.alaas.lv } # unsourced
+  authority: { name: Ludzas novada pašvaldība, url: https://www.ludzasnovads.lv } # Two operators share it
 
 lv-aadso: # AADSO, in southern Latgale
   parent: LV
@@ -373,7 +375,7 @@ LV-0040000: # Ogres novads
   authority: { name: Ķilupe, url: https://www.kilupe.lv }
   bins:
     food: { category: food, name: Bioatkritumu konteiners, colour: brown, note: seen_in_part, source: https://www.kilupe.lv/pakalpojumi/skiroto-atkritumu-apsaimniekosana/bio-atkritumu-apsaimniekosana/ }
-    electrical: { category: electrical, name: Atkritumu šķirošanas laukums, note: electrical_take_back, source: https://www.ogrenet.lv/aktuali/lidz-20-novembrim-ogre-un-lielvarde-var-bez-maksas-nodot-koku-lapas-7935 }
+    electrical: { category: electrical, name: Nolietotā elektrotehnika, note: electrical_take_back, source: https://www.ogrenet.lv/aktuali/lidz-20-novembrim-ogre-un-lielvarde-var-bez-maksas-nodot-koku-lapas-7935 }
     centre: { category: dropoff_other, name: Atkritumu šķirošanas laukums, note: recycling_centre, source: https://www.ogrenet.lv/aktuali/lidz-20-novembrim-ogre-un-lielvarde-var-bez-maksas-nodot-koku-lapas-7935 }
   # Ķilupe refuses raw meat and branches: see the BIO bin's source.
   kinds:

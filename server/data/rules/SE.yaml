@@ -28,7 +28,7 @@ SE:
     glass: { category: glass, name: Ofärgade glasförpackningar, dropoff: false, unless: { when: no_such_bin, bin: station }, takes: [glass] }
     coloured_glass: { category: glass, name: Färgade glasförpackningar, dropoff: false, unless: { when: no_such_bin, bin: station }, takes: [coloured_glass] }
     station: { category: recycling, name: Återvinningsstation, dropoff: true }
-    green_waste: { category: garden, name: Trädgårdsavfall, dropoff: true, note: green_waste_site, takes: [green_waste] }
+    green_waste: { category: garden, name: Trädgårdsavfall på återvinningscentralen, dropoff: true, note: green_waste_site, takes: [green_waste] }
     deposit: { category: deposit, name: Pant, dropoff: true, note: return_machine, takes: [deposit_cans, deposit_plastic, deposit_glass] }
     textiles: { category: textiles, name: Textilinsamling, note: clothes_bank, takes: [textiles] }
     worn_textiles: { category: textiles, name: Textilavfall, note: se_textile_waste, takes: [worn_textiles] }
@@ -46,7 +46,7 @@ SE:
     gift_wrap: { stream: cardboard, except: { foil_or_glitter: residual } }
     kitchen_paper: { stream: food, except: { se_dyed: residual } }
     cardboard_object: residual
-    pizza_box: cardboard
+    pizza_box: { stream: cardboard, except: { food_stuck: residual } }
     greasy_cardboard: { stream: cardboard, except: { food_stuck: residual } }
     paper_cup: cardboard
     paper_tableware: { stream: residual, except: { packaging: cardboard } }
@@ -56,7 +56,6 @@ SE:
     compostable_plastic: { stream: plastic, except: { not_packaging: residual } } # unsourced
     coffee_capsule: { stream: residual, except: { emptied: plastic } } # unsourced
     soiled_packaging: { stream: plastic, except: { not_empty: residual } }
-    small_plastic_object: { stream: residual, except: { too_big: recycling_centre } }
     pvc_object: recycling_centre
     # Some older guides take empty spray cans as metal, but the national guide makes no such exception.
     empty_aerosol: hazardous
@@ -80,6 +79,7 @@ SE:
   items:
     # Packaging, or not, unlike the rest of their kind
     plastic_plate: { stream: residual, except: { packaging: plastic } }
+    paper_tablecloth: residual
     nursery_pot: { stream: plastic, except: { not_packaging: residual } }
     bin_liner: residual # unsourced
     compostable_cutlery: residual # unsourced
@@ -91,31 +91,19 @@ SE:
     dirty_foil: { stream: metal, except: { not_empty: residual } }
     crushed_can: metal # unsourced
     empty_paint_tub: { stream: plastic, except: { not_empty: hazardous } }
-    empty_glue_container: { stream: plastic, except: { not_empty: hazardous } }
-    plastic_canister: { stream: plastic, except: { too_big: recycling_centre } }
+    plastic_canister: { stream: plastic, except: { not_empty: hazardous, too_big: recycling_centre } }
     corrugated_cardboard: { stream: cardboard, except: { too_big: recycling_centre } }
     moving_box: { stream: cardboard, except: { too_big: recycling_centre } }
-    wooden_packaging: recycling_centre # unsourced
-    # Restavfall is for what fits a kitchen bag, so the larger things of these kinds go to the centre.
+    # These go to the centre, unlike the smaller things of their kinds.
     plastic_bucket: recycling_centre # https://www.sevab.com/privat/atervinning/fragor-och-svar
-    watering_can: recycling_centre # unsourced
-    litter_tray: recycling_centre # unsourced
     inner_tube: recycling_centre
-    bicycle_tyre: recycling_centre # unsourced
-    rubber_mat: recycling_centre # unsourced
+    bicycle_tyre: recycling_centre # https://borasem.se/webb/privat/avfallochatervinning/atervinningscentraler/sorteringpaavc.4.432623e119a7ba3013663d86.html
     wellington_boots: recycling_centre
     wooden_chopping_board: recycling_centre
-    wicker_basket: recycling_centre # unsourced
     sawdust: { stream: recycling_centre, except: { small_amount: residual } }
     ball: recycling_centre
-    racket: recycling_centre # unsourced
-    helmet: recycling_centre # unsourced
-    life_jacket: recycling_centre # unsourced
-    umbrella: recycling_centre # unsourced
-    doormat: recycling_centre # unsourced
-    lampshade: recycling_centre # unsourced
-    picture_frame: recycling_centre # unsourced
-    canvas_picture: recycling_centre # unsourced
+    umbrella: recycling_centre # Not Restavfall: https://avfallskaraborg.se/Sortering/hantering-av-sopor--och-avfallstyper2/Brannbart-avfall/
+    canvas_picture: recycling_centre # https://avfallskaraborg.se/Sortering/hantering-av-sopor--och-avfallstyper2/Brannbart-avfall/
     # Residual waste
     steel_wool: residual
     worn_out_underwear: residual
@@ -123,7 +111,6 @@ SE:
     empty_lighter: hazardous
     alcohol_thermometer: hazardous
     cytotoxic_medicine: hazardous # http://www.nodava.se/?q=node/69
-    scrap_vehicle: ask_first # unsourced
 
 # Waste companies that serve several municipalities alike
 se-aneby-eksjo-nassjo:
@@ -149,7 +136,7 @@ se-kretslopp-sydost:
   bins:
     general: { category: general, name: Restavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/kretsloppsydost_se.py }
     food: { category: food, name: Matavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/kretsloppsydost_se.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/kretsloppsydost_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/kretsloppsydost_se.py }
 
 se-lsr:
   parent: SE
@@ -157,7 +144,7 @@ se-lsr:
   bins:
     general: { category: general, name: Restavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/lsr_nu.py }
     food: { category: food, name: Matavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/lsr_nu.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/lsr_nu.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/lsr_nu.py }
 
 se-merab:
   parent: SE
@@ -186,7 +173,7 @@ se-narab: # Members: https://narab.se/sv/hushall/atervinningscentraler/invasiva-
     paper: { category: paper, name: Tidningar (Kärl 2), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/narab_se.py }
     glass: { category: glass, name: Ofärgat glas (Kärl 1), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/narab_se.py }
     coloured_glass: { category: glass, name: Färgat glas (Kärl 2), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/narab_se.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/narab_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/narab_se.py }
 
 se-nsr: # Helsingborg and Höganäs are members too, but have other bins.
   parent: SE
@@ -200,14 +187,26 @@ se-nsr: # Helsingborg and Höganäs are members too, but have other bins.
     paper: { category: paper, name: Tidningar (Kärl 1), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://nsr.se/privat/allt-om-din-sophamtning/kallsortering-och-avfall/fyrfackskarl/sa-har-sorterar-du-i-fyrfackskarl }
     glass: { category: glass, name: Ofärgat glas (Kärl 2), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://nsr.se/privat/allt-om-din-sophamtning/kallsortering-och-avfall/fyrfackskarl/sa-har-sorterar-du-i-fyrfackskarl }
     coloured_glass: { category: glass, name: Färgat glas (Kärl 1), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://nsr.se/privat/allt-om-din-sophamtning/kallsortering-och-avfall/fyrfackskarl/sa-har-sorterar-du-i-fyrfackskarl }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/nsr_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/nsr_se.py }
   # https://nsr.se/privat/allt-om-din-sophamtning/kallsortering-och-avfall/topplistan-med-extra-kluriga-sopor/
   kinds:
     cut_flowers: food
   items:
     house_plant: garden
 
-se-rambo: # The calendar shows addresses in each of these regions.
+se-okrab: # Members: http://simrishamn.se/sv/om-kommunen/miljo-natur/Avfall_och_atervinning/
+  parent: SE
+  authority: { name: Ökrab, url: https://okrab.se }
+  bins:
+    food: { category: food, name: Matavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
+    plastic: { category: recycling, name: Plastförpackningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
+    metal: { category: recycling, name: Metallförpackningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
+    cardboard: { category: paper, name: Pappersförpackningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
+    paper: { category: paper, name: Tidningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
+    glass: { category: glass, name: Ofärgat glas, dropoff: false, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
+    coloured_glass: { category: glass, name: Färgat glas, dropoff: false, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
+
+se-rambo: # Members: https://www.rambo.se/om-rambo/organisation/
   parent: SE
   authority: { name: Rambo, url: https://rambo.se }
   bins:
@@ -221,7 +220,7 @@ se-roslagsvatten:
     general: { category: general, name: Restavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/roslagsvatten_se.py }
     food: { category: food, name: Matavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/roslagsvatten_se.py }
 
-se-sam: # The calendar shows addresses in each of these regions.
+se-sam: # Members: https://www.samiljo.se/om-sam
   parent: SE
   authority: { name: Samverkan Återvinning Miljö (SÅM), url: https://samiljo.se }
   bins:
@@ -233,21 +232,7 @@ se-sam: # The calendar shows addresses in each of these regions.
     paper: { category: paper, name: Tidningar (Kärl 1), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/samiljo_se.py }
     glass: { category: glass, name: Ofärgat glas (Kärl 2), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/samiljo_se.py }
     coloured_glass: { category: glass, name: Färgat glas (Kärl 1), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/samiljo_se.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/samiljo_se.py }
-
-se-sam-unsourced: # No source shows that these regions are members.
-  parent: SE
-  authority: { name: Samverkan Återvinning Miljö (SÅM), url: https://samiljo.se }
-  bins:
-    general: { category: general, name: Restavfall (Kärl 1), note: se_compartment } # unsourced
-    food: { category: food, name: Matavfall (Kärl 1), note: se_compartment } # unsourced
-    plastic: { category: recycling, name: Plastförpackningar (Kärl 2), note: se_compartment, unless: { when: no_such_bin, bin: station } } # unsourced
-    metal: { category: recycling, name: Metallförpackningar (Kärl 2), note: se_compartment, unless: { when: no_such_bin, bin: station } } # unsourced
-    cardboard: { category: paper, name: Pappersförpackningar (Kärl 2), note: se_compartment, unless: { when: no_such_bin, bin: station } } # unsourced
-    paper: { category: paper, name: Tidningar (Kärl 1), note: se_compartment, unless: { when: no_such_bin, bin: station } } # unsourced
-    glass: { category: glass, name: Ofärgat glas (Kärl 2), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station } } # unsourced
-    coloured_glass: { category: glass, name: Färgat glas (Kärl 1), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station } } # unsourced
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden] } # unsourced
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/samiljo_se.py }
 
 se-skaraborg: # Members: https://avfallskaraborg.se/matavfall--sortering/flerbostadshus2/flerbostadshus
   parent: SE
@@ -260,20 +245,21 @@ se-skaraborg: # Members: https://avfallskaraborg.se/matavfall--sortering/flerbos
     glass: { category: glass, name: Ofärgat glas, dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/skaraborg_se.py }
     coloured_glass: { category: glass, name: Färgat glas, dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/skaraborg_se.py }
 
-se-sormland-unsourced: # No source shows that these regions are members.
+se-sormland: # Members: https://xn--srmlandvatten-imb.se/site/nyhet/ny-avfallsplan-foer-perioden-2018-2022
+  # The bins are announced, so none is confirmed: https://sormlandvatten.se/renhallning/fastighetsnarainsamling/
   parent: SE
   authority: { name: Sörmland Vatten och Avfall, url: https://sormlandvatten.se }
   bins:
-    general: { category: general, name: Restavfall, note: se_new_bins } # unsourced
-    food: { category: food, name: Matavfall, note: se_new_bins } # unsourced
-    plastic: { category: recycling, name: Plastförpackningar, note: se_new_bins, unless: { when: no_such_bin, bin: station } } # unsourced
-    metal: { category: recycling, name: Metallförpackningar, note: se_new_bins, unless: { when: no_such_bin, bin: station } } # unsourced
-    cardboard: { category: paper, name: Pappersförpackningar, note: se_new_bins, unless: { when: no_such_bin, bin: station } } # unsourced
-    paper: { category: paper, name: Tidningar, note: se_new_bins, unless: { when: no_such_bin, bin: station } } # unsourced
-    glass: { category: glass, name: Ofärgat glas, dropoff: false, note: se_new_bins, unless: { when: no_such_bin, bin: station } } # unsourced
-    coloured_glass: { category: glass, name: Färgat glas, dropoff: false, note: se_new_bins, unless: { when: no_such_bin, bin: station } } # unsourced
-    batteries: { category: hazardous, name: Batterier, dropoff: true, note: se_hang_on_box } # unsourced
-    small_electrical: { category: electrical, name: Småelektronik och ljuskällor, dropoff: true, note: se_hang_on_box, takes: [small_electrical, lamps] } # unsourced
+    general: { category: general, name: Restavfall, note: se_new_bins }
+    food: { category: food, name: Matavfall, note: se_new_bins }
+    plastic: { category: recycling, name: Plastförpackningar, note: se_new_bins, unless: { when: no_such_bin, bin: station } }
+    metal: { category: recycling, name: Metallförpackningar, note: se_new_bins, unless: { when: no_such_bin, bin: station } }
+    cardboard: { category: paper, name: Pappersförpackningar, note: se_new_bins, unless: { when: no_such_bin, bin: station } }
+    paper: { category: paper, name: Tidningar, note: se_new_bins, unless: { when: no_such_bin, bin: station } }
+    glass: { category: glass, name: Ofärgat glas, dropoff: false, note: se_new_bins, unless: { when: no_such_bin, bin: station } }
+    coloured_glass: { category: glass, name: Färgat glas, dropoff: false, note: se_new_bins, unless: { when: no_such_bin, bin: station } }
+    batteries: { category: hazardous, name: Batterier, dropoff: true, note: se_hang_on_box }
+    small_electrical: { category: electrical, name: Småelektronik och ljuskällor, dropoff: true, note: se_hang_on_box, takes: [small_electrical, lamps] }
 
 se-srv: # Members: https://www.srvatervinning.se/nyheter/nyheter/2024-01-24-nu-hanterar-srv-atervinningsstationerna
   parent: SE
@@ -309,7 +295,7 @@ se-sysav: # The calendar shows addresses in each of these regions.
     paper: { category: paper, name: Tidningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/sysav_se.py }
     glass: { category: glass, name: Ofärgat glas, dropoff: false, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/sysav_se.py }
     coloured_glass: { category: glass, name: Färgat glas, dropoff: false, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/sysav_se.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/sysav_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/sysav_se.py }
 
 se-vakin:
   parent: SE
@@ -320,18 +306,18 @@ se-vakin:
     plastic: { category: recycling, name: Plastförpackningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vakin_se.py }
     cardboard: { category: paper, name: Pappersförpackningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vakin_se.py }
 
-se-vmab-unsourced: # No source shows that these regions are members.
+se-vmab: # Members: https://olofstrom.se/bygga-bo-och-miljo/avfall-och-atervinning
   parent: SE
   authority: { name: Västblekinge Miljö (VMAB), url: https://vmab.se }
   bins:
-    general: { category: general, name: Restavfall (Max 1), note: se_compartment } # unsourced
-    food: { category: food, name: Matavfall (Max 1), note: se_compartment } # unsourced
-    plastic: { category: recycling, name: Plastförpackningar (Max 2), note: se_compartment, unless: { when: no_such_bin, bin: station } } # unsourced
-    metal: { category: recycling, name: Metallförpackningar (Max 2), note: se_compartment, unless: { when: no_such_bin, bin: station } } # unsourced
-    cardboard: { category: paper, name: Pappersförpackningar (Max 2), note: se_compartment, unless: { when: no_such_bin, bin: station } } # unsourced
-    paper: { category: paper, name: Tidningar (Max 1), note: se_compartment, unless: { when: no_such_bin, bin: station } } # unsourced
-    glass: { category: glass, name: Ofärgat glas (Max 2), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station } } # unsourced
-    coloured_glass: { category: glass, name: Färgat glas (Max 1), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station } } # unsourced
+    general: { category: general, name: Restavfall (Max 1), note: se_compartment, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
+    food: { category: food, name: Matavfall (Max 1), note: se_compartment, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
+    plastic: { category: recycling, name: Plastförpackningar (Max 2), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
+    metal: { category: recycling, name: Metallförpackningar (Max 2), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
+    cardboard: { category: paper, name: Pappersförpackningar (Max 2), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
+    paper: { category: paper, name: Tidningar (Max 1), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
+    glass: { category: glass, name: Ofärgat glas (Max 2), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
+    coloured_glass: { category: glass, name: Färgat glas (Max 1), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
 
 SE-0115: # Vallentuna
   parent: SE
@@ -394,7 +380,7 @@ SE-0180: # Stockholm
     cardboard: { category: paper, name: Pappersförpackningar, note: se_three_bins, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/stockholmvattenochavfall_se.py }
     glass: { category: glass, name: Ofärgat glas, dropoff: false, note: se_three_bins, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/stockholmvattenochavfall_se.py }
     coloured_glass: { category: glass, name: Färgat glas, dropoff: false, note: se_three_bins, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/stockholmvattenochavfall_se.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/stockholmvattenochavfall_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/stockholmvattenochavfall_se.py }
   # https://github.com/uddesson/atervinn-stan, apart from textiles and spray cans, where it is out of date
   kinds:
     kitchen_paper: { stream: residual, except: { small_amount: food } } # https://brfkofferten.se/sopor
@@ -422,7 +408,7 @@ SE-0181: # Södertälje
     paper: { category: paper, name: Tidningar (Kärl 2), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/telge_se.py }
     glass: { category: glass, name: Ofärgat glas (Kärl 2), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/telge_se.py }
     coloured_glass: { category: glass, name: Färgat glas (Kärl 1), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/telge_se.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/telge_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/telge_se.py }
 
 SE-0182: # Nacka
   parent: SE
@@ -484,13 +470,13 @@ SE-0381: # Enköping
   authority: { name: VafabMiljö, url: https://vafabmiljo.se }
 
 SE-0428: # Vingåker
-  parent: se-sormland-unsourced
+  parent: se-sormland
 
 SE-0482: # Flen
-  parent: se-sormland-unsourced
+  parent: se-sormland
 
 SE-0483: # Katrineholm
-  parent: se-sormland-unsourced
+  parent: se-sormland
 
 SE-0484: # Eskilstuna
   parent: SE
@@ -499,9 +485,9 @@ SE-0484: # Eskilstuna
     general: { category: general, name: Restavfall (svart påse), colour: black, note: se_coloured_bag, source: https://www.eem.se/privat/atervinning/fargsortering/fargsortering-villa/ }
     food: { category: food, name: Matavfall (grön påse), colour: green, note: se_coloured_bag, source: https://www.eem.se/privat/atervinning/fargsortering/fargsortering-villa/ }
     plastic: { category: recycling, name: Plastförpackningar (lila påse), colour: purple, note: se_coloured_bag, unless: { when: no_such_bin, bin: station }, source: https://ekuriren.se/nyheter/eskilstuna/artikel/nu-byter-soppasarna-farg-ska-paminna-mer-om-kartong/lz47eyqr }
-    metal: { category: recycling, name: Metallförpackningar (grå påse), colour: grey, note: se_coloured_bag, unless: { when: no_such_bin, bin: station } } # unsourced
+    metal: { category: recycling, name: Metallförpackningar (grå påse), colour: grey, note: se_coloured_bag, unless: { when: no_such_bin, bin: station } } # Colour in 2019: https://www.thealternative.org.uk/dailyalternative/2019/5/14/seven-bright-bags-mega-recycling
     cardboard: { category: paper, name: Pappersförpackningar (ljusbrun påse), colour: beige, note: se_coloured_bag, unless: { when: no_such_bin, bin: station }, source: https://ekuriren.se/nyheter/eskilstuna/artikel/nu-byter-soppasarna-farg-ska-paminna-mer-om-kartong/lz47eyqr }
-    paper: { category: paper, name: Tidningar (blå påse), colour: blue, note: se_coloured_bag, unless: { when: no_such_bin, bin: station } } # unsourced
+    paper: { category: paper, name: Tidningar (blå påse), colour: blue, note: se_coloured_bag, unless: { when: no_such_bin, bin: station } } # Colour in 2019: https://www.thealternative.org.uk/dailyalternative/2019/5/14/seven-bright-bags-mega-recycling
 
 SE-0486: # Strängnäs
   parent: SE
@@ -510,9 +496,9 @@ SE-0486: # Strängnäs
     general: { category: general, name: Restavfall (svart påse), colour: black, note: se_coloured_bag, source: https://www.sevab.com/privat/atervinning/fargsortering/svart-pase }
     food: { category: food, name: Matavfall (grön påse), colour: green, note: se_coloured_bag, source: https://www.sevab.com/privat/om-sevab/aktuellt/2015/inga-grona-pasar-till-boende-i-lagenhet/ }
     plastic: { category: recycling, name: Plastförpackningar (lila påse), colour: purple, note: se_coloured_bag, unless: { when: no_such_bin, bin: station }, source: https://ekuriren.se/nyheter/eskilstuna/artikel/nu-byter-soppasarna-farg-ska-paminna-mer-om-kartong/lz47eyqr }
-    metal: { category: recycling, name: Metallförpackningar (grå påse), colour: grey, note: se_coloured_bag, unless: { when: no_such_bin, bin: station } } # unsourced
+    metal: { category: recycling, name: Metallförpackningar (grå påse), colour: grey, note: se_coloured_bag, unless: { when: no_such_bin, bin: station } } # Colour in 2019: https://www.thealternative.org.uk/dailyalternative/2019/5/14/seven-bright-bags-mega-recycling
     cardboard: { category: paper, name: Pappersförpackningar (ljusbrun påse), colour: beige, note: se_coloured_bag, unless: { when: no_such_bin, bin: station }, source: https://ekuriren.se/nyheter/eskilstuna/artikel/nu-byter-soppasarna-farg-ska-paminna-mer-om-kartong/lz47eyqr }
-    paper: { category: paper, name: Tidningar (blå påse), colour: blue, note: se_coloured_bag, unless: { when: no_such_bin, bin: station } } # unsourced
+    paper: { category: paper, name: Tidningar (blå påse), colour: blue, note: se_coloured_bag, unless: { when: no_such_bin, bin: station } } # Colour in 2019: https://www.thealternative.org.uk/dailyalternative/2019/5/14/seven-bright-bags-mega-recycling
   kinds:
     eggshell: residual # https://www.sevab.com/privat/atervinning/fargsortering/svart-pase
     cooking_oil: { stream: food, except: { large_amount: cooking_oil } } # https://www.strangnasbostadsab.se/hyresgast/sortera-dina-sopor-ratt/
@@ -571,7 +557,7 @@ SE-0604: # Aneby
   parent: se-aneby-eksjo-nassjo
 
 SE-0617: # Gnosjö
-  parent: se-sam-unsourced
+  parent: se-sam
 
 SE-0642: # Mullsjö
   parent: SE
@@ -585,7 +571,7 @@ SE-0662: # Gislaved
   parent: se-sam
 
 SE-0665: # Vaggeryd
-  parent: se-sam-unsourced
+  parent: se-sam
 
 SE-0680: # Jönköping
   parent: SE
@@ -593,7 +579,7 @@ SE-0680: # Jönköping
   bins:
     general: { category: general, name: Restavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/juneavfall_se }
     food: { category: food, name: Matavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/juneavfall_se }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/juneavfall_se }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/juneavfall_se }
 
 SE-0682: # Nässjö
   parent: se-aneby-eksjo-nassjo
@@ -674,7 +660,7 @@ SE-0980: # Gotland
     coloured_glass: { category: glass, name: Färgat glas, dropoff: false, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/gotland_se }
 
 SE-1060: # Olofström
-  parent: se-vmab-unsourced
+  parent: se-vmab
 
 SE-1080: # Karlskrona
   parent: SE
@@ -688,7 +674,7 @@ SE-1080: # Karlskrona
     paper: { category: paper, name: Tidningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/affarsverken_se.py }
     glass: { category: glass, name: Ofärgat glas, dropoff: false, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/affarsverken_se.py }
     coloured_glass: { category: glass, name: Färgat glas, dropoff: false, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/affarsverken_se.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/affarsverken_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/affarsverken_se.py }
 
 SE-1081: # Ronneby
   parent: SE
@@ -704,20 +690,10 @@ SE-1081: # Ronneby
     coloured_glass: { category: glass, name: Färgat glas (Kärl 1), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/miljoteknik_se.py }
 
 SE-1082: # Karlshamn
-  parent: SE
-  authority: { name: Västblekinge Miljö (VMAB), url: https://vmab.se }
-  bins:
-    general: { category: general, name: Restavfall (Max 1), note: se_compartment, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
-    food: { category: food, name: Matavfall (Max 1), note: se_compartment, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
-    plastic: { category: recycling, name: Plastförpackningar (Max 2), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
-    metal: { category: recycling, name: Metallförpackningar (Max 2), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
-    cardboard: { category: paper, name: Pappersförpackningar (Max 2), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
-    paper: { category: paper, name: Tidningar (Max 1), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
-    glass: { category: glass, name: Ofärgat glas (Max 2), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
-    coloured_glass: { category: glass, name: Färgat glas (Max 1), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vmab_se.py }
+  parent: se-vmab
 
 SE-1083: # Sölvesborg
-  parent: se-vmab-unsourced
+  parent: se-vmab
 
 SE-1214: # Svalöv
   parent: se-lsr
@@ -742,16 +718,6 @@ SE-1261: # Kävlinge
 SE-1262: # Lomma
   parent: SE
   authority: { name: Sysav, url: https://sysav.se }
-  bins:
-    general: { category: general, name: Restavfall } # unsourced
-    food: { category: food, name: Matavfall } # unsourced
-    plastic: { category: recycling, name: Plastförpackningar, unless: { when: no_such_bin, bin: station } } # unsourced
-    metal: { category: recycling, name: Metallförpackningar, unless: { when: no_such_bin, bin: station } } # unsourced
-    cardboard: { category: paper, name: Pappersförpackningar, unless: { when: no_such_bin, bin: station } } # unsourced
-    paper: { category: paper, name: Tidningar, unless: { when: no_such_bin, bin: station } } # unsourced
-    glass: { category: glass, name: Ofärgat glas, dropoff: false, unless: { when: no_such_bin, bin: station } } # unsourced
-    coloured_glass: { category: glass, name: Färgat glas, dropoff: false, unless: { when: no_such_bin, bin: station } } # unsourced
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden] } # unsourced
 
 SE-1263: # Svedala
   parent: se-sysav
@@ -767,16 +733,7 @@ SE-1267: # Höör
   parent: se-merab
 
 SE-1270: # Tomelilla
-  parent: SE
-  authority: { name: Ökrab, url: https://okrab.se }
-  bins:
-    food: { category: food, name: Matavfall } # unsourced
-    plastic: { category: recycling, name: Plastförpackningar, unless: { when: no_such_bin, bin: station } } # unsourced
-    metal: { category: recycling, name: Metallförpackningar, unless: { when: no_such_bin, bin: station } } # unsourced
-    cardboard: { category: paper, name: Pappersförpackningar, unless: { when: no_such_bin, bin: station } } # unsourced
-    paper: { category: paper, name: Tidningar, unless: { when: no_such_bin, bin: station } } # unsourced
-    glass: { category: glass, name: Ofärgat glas, dropoff: false, unless: { when: no_such_bin, bin: station } } # unsourced
-    coloured_glass: { category: glass, name: Färgat glas, dropoff: false, unless: { when: no_such_bin, bin: station } } # unsourced
+  parent: se-okrab
 
 SE-1272: # Bromölla
   parent: SE
@@ -812,7 +769,7 @@ SE-1280: # Malmö
   bins:
     general: { category: general, name: Restavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vasyd_se.py }
     food: { category: food, name: Matavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vasyd_se.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vasyd_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/vasyd_se.py }
 
 SE-1281: # Lund
   parent: SE
@@ -842,7 +799,7 @@ SE-1283: # Helsingborg
     paper: { category: paper, name: Tidningar (Kärl 2), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://nsr.se/privat/allt-om-din-sophamtning/kallsortering-och-avfall/fyrfackskarl/sa-har-sorterar-du-i-fyrfackskarl }
     glass: { category: glass, name: Ofärgat glas (Kärl 2), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://nsr.se/privat/allt-om-din-sophamtning/kallsortering-och-avfall/fyrfackskarl/sa-har-sorterar-du-i-fyrfackskarl }
     coloured_glass: { category: glass, name: Färgat glas (Kärl 1), dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://nsr.se/privat/allt-om-din-sophamtning/kallsortering-och-avfall/fyrfackskarl/sa-har-sorterar-du-i-fyrfackskarl }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/nsr_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/nsr_se.py }
   # https://nsr.se/privat/allt-om-din-sophamtning/kallsortering-och-avfall/topplistan-med-extra-kluriga-sopor/
   kinds:
     cut_flowers: food
@@ -861,7 +818,7 @@ SE-1284: # Höganäs
     paper: { category: paper, name: Tidningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/nsr_se.py }
     glass: { category: glass, name: Ofärgat glas, dropoff: false, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/nsr_se.py }
     coloured_glass: { category: glass, name: Färgat glas, dropoff: false, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/nsr_se.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/nsr_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/nsr_se.py }
   # https://nsr.se/privat/allt-om-din-sophamtning/kallsortering-och-avfall/topplistan-med-extra-kluriga-sopor/
   kinds:
     cut_flowers: food
@@ -887,19 +844,10 @@ SE-1290: # Kristianstad
     paper: { category: paper, name: Tidningar, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/renhallningen_kristianstad_se.py }
     glass: { category: glass, name: Ofärgat glas, dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/renhallningen_kristianstad_se.py }
     coloured_glass: { category: glass, name: Färgat glas, dropoff: false, note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/renhallningen_kristianstad_se.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/renhallningen_kristianstad_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/renhallningen_kristianstad_se.py }
 
 SE-1291: # Simrishamn
-  parent: SE
-  authority: { name: Ökrab, url: https://okrab.se }
-  bins:
-    food: { category: food, name: Matavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
-    plastic: { category: recycling, name: Plastförpackningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
-    metal: { category: recycling, name: Metallförpackningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
-    cardboard: { category: paper, name: Pappersförpackningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
-    paper: { category: paper, name: Tidningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
-    glass: { category: glass, name: Ofärgat glas, dropoff: false, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
-    coloured_glass: { category: glass, name: Färgat glas, dropoff: false, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/okrab_se.py }
+  parent: se-okrab
 
 SE-1292: # Ängelholm
   parent: se-nsr
@@ -912,7 +860,7 @@ SE-1293: # Hässleholm
     plastic: { category: recycling, name: Plastförpackningar (Kärl 1), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/hassleholm_miljo_se.py }
     cardboard: { category: paper, name: Pappersförpackningar (Kärl 1), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/hassleholm_miljo_se.py }
     paper: { category: paper, name: Tidningar (Kärl 2), note: se_compartment, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/hassleholm_miljo_se.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/hassleholm_miljo_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/hassleholm_miljo_se.py }
 
 SE-1380: # Halmstad
   parent: SE
@@ -1044,11 +992,7 @@ SE-1482: # Kungälv
     metal: { category: recycling, name: Metallförpackningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/tree/master/tests/fixtures/kungalv_se }
 
 SE-1484: # Lysekil
-  parent: SE
-  authority: { name: Rambo, url: https://rambo.se }
-  bins:
-    general: { category: general, name: Restavfall (Kärl 1), note: se_compartment } # unsourced
-    food: { category: food, name: Matavfall (Kärl 1), note: se_compartment } # unsourced
+  parent: se-rambo
 
 SE-1485: # Uddevalla
   parent: SE
@@ -1106,6 +1050,7 @@ SE-1494: # Lidköping
     household_film: { stream: residual, except: { packaging: plastic_film } }
   items:
     aluminium_foil: { stream: scrap_metal, except: { packaging: metal } }
+    bin_liner: residual
 
 SE-1495: # Skara
   parent: se-skaraborg
@@ -1254,7 +1199,7 @@ SE-2080: # Falun
     food: { category: food, name: Matavfall, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/fev_se.py }
     plastic: { category: recycling, name: Plastförpackningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/fev_se.py }
     cardboard: { category: paper, name: Pappersförpackningar, unless: { when: no_such_bin, bin: station }, source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/fev_se.py }
-    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: centre }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/fev_se.py }
+    garden: { category: garden, name: Trädgårdsavfall, dropoff: false, note: garden_subscription, unless: { when: no_such_bin, bin: green_waste }, takes: [garden], source: https://github.com/mampfes/hacs_waste_collection_schedule/blob/master/custom_components/waste_collection_schedule/waste_collection_schedule/source/fev_se.py }
 
 SE-2081: # Borlänge
   parent: SE

@@ -119,3 +119,21 @@ europe:
     rubble: recycling_centre
     building_material: recycling_centre
     tyre: shop_return
+  items:
+    # These come in all sizes.
+    plastic_toy: { stream: residual, except: { too_big: recycling_centre } }
+    outdoor_toy: { stream: residual, except: { too_big: recycling_centre } }
+    plastic_plant_pot: { stream: residual, except: { too_big: recycling_centre } }
+    other_plastic: { stream: residual, except: { too_big: recycling_centre } }
+    # What is left inside these is hazardous.
+    cleaner_bottle: { stream: plastic_bottles, except: { not_empty: hazardous } }
+    plastic_canister: { stream: plastic_bottles, except: { not_empty: hazardous } }
+    empty_glue_container: { stream: plastic, except: { not_empty: hazardous } }
+    empty_lighter: { stream: residual, except: { not_empty: hazardous } }
+    # A return machine may not recognise it.
+    crushed_can: { stream: deposit_cans, except: { no_deposit_mark: metal, refused_by_shop: metal } }
+    # Few guides name these, so they get the safe choice.
+    damaged_battery: hazardous # unsourced
+    oil_tank: ask_first # unsourced
+    radioactive_item: ask_first # unsourced
+    scrap_vehicle: ask_first # unsourced

@@ -17,12 +17,14 @@ condition:
   no_deposit_mark: Intet pantmærke?
   no_food_collection: Bliver madaffald ikke hentet hos dig?
   no_such_bin: Har du ikke sådan en beholder?
-  not_empty: Ikke helt tom?
+  not_empty: Er der stadig noget i?
   not_packaging: Købt som vare, ikke som emballage?
   packaging: Var det emballage?
   private_house: Bor du i hus med egne beholdere?
   refillable: En genpåfyldelig flaske med pant?
+  refused_by_shop: Afvist i butikken?
   small_amount: Kun en lille mængde?
+  small_item: Kun en lille ting?
   still_usable: Kan det stadig bruges?
   too_big: For stort til beholderen?
   worn_out: Slidt op?
@@ -31,7 +33,6 @@ condition:
   ch_pet_logo: Har den PET-genbrugslogoet?
   ch_plastics_bag: Har du en betalt plastsæk, som det må komme i, fx RecyBag?
   ch_refused: Ikke tilladt i din kommunes bioaffald?
-  de_blue_receipt: En blågrå bon?
   de_feathers: Ren og fyldt med fjer eller dun?
   de_no_sharps_container: Ingen stiksikker beholder at lukke den inde i?
   de_plants_only: Er din Biotonne kun til planteaffald?

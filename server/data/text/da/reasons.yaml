@@ -7,7 +7,7 @@ reason:
     hazardous: Gasrester i dåsen er under tryk og ofte brandfarlige, så den kan eksplodere, når skraldebilen presser den.
   aluminium_foil:
     recycling: Aluminium kan smeltes om igen og igen med cirka en tyvendedel af den energi, som nyt metal kræver.
-    general: Det lokale sorteringsanlæg er bygget til dåser og kan ikke udnytte så tyndt eller fedtet aluminium.
+    general: Folie er tynd, ofte fedtet og ikke altid emballage, så metalindsamlingen her tager den normalt ikke.
     dropoff_other: Aluminiummet er værd at redde, men husstandsindsamlingen her er ikke beregnet til det i denne form.
   asbestos:
     hazardous: Når det knækkes eller bearbejdes, afgiver det usynlige fibre, som kan give lungekræft årtier senere.
@@ -44,7 +44,7 @@ reason:
     general: Papindsamlingen her er kun til emballage, og dette karton er for groft til at blive til trykpapir.
   cardboard_packaging:
     paper: De lange, stærke fibre kan opløses og blive til ny emballage mange gange.
-    general: Der er som regel en belægning eller pulverrester i, som ville ødelægge papirmassen på fabrikken.
+    general: Papirindsamlingen her afviser denne slags emballage, fordi belægninger, rester eller slidte fibre giver dårlig papirmasse.
   ceramics:
     general: Brændt ler smelter ikke i en glasovn, så et enkelt skår kan ødelægge et helt parti nye flasker.
     dropoff_other: Brændt ler kan hverken brænde eller smelte med glas, men det kan knuses og bruges i stedet for grus.
@@ -78,7 +78,7 @@ reason:
     dropoff_other: Kapsler af alle materialer indsamles sammen her, for selv de komposterbare nedbrydes for langsomt til madaffald.
   cooked_food:
     food: Anlægget varmer maden op, så bakterierne dør, og laver den til biogas eller kompost, så intet går til spilde.
-    general: Tilberedt mad og mejeriprodukter skal varmebehandles, før de må komme på marken, og det tilbyder ingen ordning her.
+    general: Tilberedt mad og mejeriprodukter skal varmebehandles, og flydende mad løber ud, så dette indsamles normalt ikke for sig her.
   cooking_oil:
     dropoff_other: I afløbet størkner olien og stopper rørene, men indsamlet for sig kan den blive til biodiesel.
     general: I afløbet størkner olien og stopper rørene. I en lukket beholder kan den trygt følge med restaffaldet.
@@ -195,7 +195,7 @@ reason:
     recycling: Det er samme bløde plast som emballagefolie, og her kan den smeltes om til nye poser.
     general: Tynd film vikler sig ind i sorteringsmaskiner, og det, der købes på rulle, tæller ikke som emballage.
   hygiene_product:
-    general: Det kan bære smitte og er som regel af blandede materialer, så det kan hverken genanvendes eller skylles ud.
+    general: Brugte hygiejneprodukter kan bære smitte og er for snavsede eller for blandede til at blive genanvendt.
     food: Blødt papir har for korte fibre til genanvendelse, men de nedbrydes hurtigt sammen med madaffald.
     dropoff_other: Stålet kan smeltes om som skrot, og i en pose kunne nogen skære sig på bladet.
   invasive_plant:
@@ -224,7 +224,7 @@ reason:
     hazardous: Moderne pærer har en lille printplade indeni, og nogle indeholder kviksølv, så de er ikke almindeligt glas.
   meat_fish:
     food: Anlægget varmer maden op, så bakterierne dør, og selv kød og fisk kan trygt blive til biogas eller kompost.
-    general: Kød og fisk skal varmebehandles for at dræbe bakterier, og ingen særskilt indsamling her tager imod det.
+    general: Kød og fisk skal varmebehandles for at dræbe bakterier, så det indsamles normalt ikke for sig her.
   medicine:
     hazardous: Aktive stoffer slipper gennem renseanlæg og ud i vandløb, så rester brændes under kontrol.
     general: Restaffald behandles her på en måde, der uskadeliggør det. Gennem afløbet ville det ende i vandløbene.
@@ -275,7 +275,7 @@ reason:
     deposit: Der er pant på mælkedrikke i plastflasker her, og du får den tilbage, når du afleverer flasken.
   plastic_tub:
     recycling: Scannere på sorteringsanlægget kender forskel på plasttyperne, så de kan smeltes til nye produkter.
-    general: Bægre og bakker er lavet af mange slags plast, og den almindelige indsamling her kan kun bruge flasker.
+    general: Bægre og bakker er lavet af mange slags plast, og den almindelige indsamling her tager ikke denne slags.
     dropoff_other: Malingrester ville ødelægge mademballagen i beholderen derhjemme.
     hazardous: Selv et tørt lag maling kan indeholde skadelige stoffer, så her behandles spanden som maling.
   plastic_tube:

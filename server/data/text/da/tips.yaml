@@ -148,6 +148,7 @@ tip:
   must_be_hard: Tjek, at det er hårdt hele vejen igennem. Alt, der stadig er vådt, tæller som maling.
 
   clean_and_dry: Sørg for, at det er rent og tørt.
+  no_need_to_wash: Skal det smides ud som affald, behøver du ikke vaske det.
   bag_textiles: Kom det i en lukket pose, så fugt og snavs holdes ude.
   empty_pockets: Tøm lommerne.
   tie_pairs: Bind parrene sammen, så de ikke bliver skilt ad.

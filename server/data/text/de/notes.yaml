@@ -17,12 +17,14 @@ condition:
   no_deposit_mark: Kein Pfandzeichen?
   no_food_collection: Werden bei dir keine Küchenabfälle gesammelt?
   no_such_bin: Hast du keine solche Tonne?
-  not_empty: Nicht ganz leer?
+  not_empty: Noch etwas darin?
   not_packaging: Als Produkt gekauft, nicht als Verpackung?
   packaging: War es eine Verpackung?
   private_house: Wohnst du in einem Haus mit eigenen Tonnen?
   refillable: Eine Mehrwegflasche mit Pfand?
+  refused_by_shop: Im Geschäft abgelehnt?
   small_amount: Nur eine kleine Menge?
+  small_item: Nur ein kleines Teil?
   still_usable: Noch brauchbar?
   too_big: Zu groß für die Tonne?
   worn_out: Verschlissen?
@@ -31,7 +33,6 @@ condition:
   ch_pet_logo: Mit PET-Recycling-Logo?
   ch_plastics_bag: Hast du einen kostenpflichtigen Sammelsack dafür, etwa RecyBag?
   ch_refused: Im Grüngut deiner Gemeinde nicht erlaubt?
-  de_blue_receipt: Ein blaugrauer Kassenbon?
   de_feathers: Sauber und mit Federn oder Daunen gefüllt?
   de_no_sharps_container: Kein stichfester, verschließbarer Behälter zur Hand?
   de_plants_only: Darf nur Pflanzliches in deine Biotonne?

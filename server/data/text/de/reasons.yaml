@@ -7,7 +7,7 @@ reason:
     hazardous: Restgas in der Dose steht unter Druck und ist oft brennbar. Im Müllwagen kann sie beim Pressen explodieren.
   aluminium_foil:
     recycling: Aluminium lässt sich immer wieder einschmelzen, mit etwa einem Zwanzigstel der Energie für neues Metall.
-    general: Die Sortieranlage hier ist auf Dosen ausgelegt und kann so dünnes oder fettiges Aluminium nicht zurückgewinnen.
+    general: Folie ist dünn, oft fettig und nicht immer Verpackung. Deshalb nimmt die Metallsammlung sie hier meist nicht an.
     dropoff_other: Das Aluminium ist wertvoll, aber die Haushaltssammlung ist hier nicht für diese Form gedacht.
   asbestos:
     hazardous: Beim Brechen oder Bearbeiten lösen sich unsichtbare Fasern, die noch Jahrzehnte später Lungenkrebs auslösen können.
@@ -44,7 +44,7 @@ reason:
     general: Die Kartonsammlung ist hier nur für Verpackungen, und für Druckpapier ist dieser Karton zu grob.
   cardboard_packaging:
     paper: Aus den langen, festen Fasern lassen sich viele Male neue Verpackungen machen.
-    general: Meist stecken eine Beschichtung oder Pulverreste darin, die in der Papierfabrik den Faserbrei verderben würden.
+    general: Die Papiersammlung hier nimmt solche Verpackungen nicht an, weil Beschichtungen, Reste oder verbrauchte Fasern schlechten Papierbrei ergeben.
   ceramics:
     general: Gebrannter Ton schmilzt im Glasofen nicht. Schon eine Scherbe kann eine ganze Charge neuer Flaschen verderben.
     dropoff_other: Gebrannter Ton brennt nicht und schmilzt nicht mit Glas, kann zerkleinert aber Schotter ersetzen.
@@ -78,7 +78,7 @@ reason:
     dropoff_other: Hier werden Kapseln aller Art gemeinsam gesammelt, denn auch kompostierbare verrotten für den Bioabfall zu langsam.
   cooked_food:
     food: Die Anlage erhitzt Speisereste, bis Keime absterben, und macht daraus Biogas oder Kompost.
-    general: Gekochtes und Milchprodukte müssen erhitzt werden, bevor sie aufs Feld dürfen. Das bietet hier keine Sammlung.
+    general: Gekochtes und Milchprodukte müssen erhitzt werden, und Flüssiges läuft aus. Deshalb wird das hier meist nicht getrennt gesammelt.
   cooking_oil:
     dropoff_other: Im Abfluss wird Öl fest und verstopft die Rohre. Getrennt gesammelt kann daraus Biodiesel werden.
     general: Im Abfluss wird Öl fest und verstopft die Rohre. In einem dichten Gefäß kann es sicher mit dem übrigen Abfall weg.
@@ -195,7 +195,7 @@ reason:
     recycling: Das ist derselbe weiche Kunststoff wie Verpackungsfolie. Aus der Sammlung hier können neue Säcke daraus werden.
     general: Dünne Folie verfängt sich in Sortiermaschinen, und was man auf der Rolle kauft, zählt nicht als Verpackung.
   hygiene_product:
-    general: Hygieneartikel können Keime tragen und bestehen meist aus mehreren Materialien. Sie gehören weder ins Recycling noch in die Toilette.
+    general: Benutzte Hygieneartikel können Keime tragen und sind für das Recycling zu verschmutzt oder zu gemischt.
     food: Die Fasern von weichem Papier sind fürs Recycling zu kurz, verrotten aber schnell mit den Küchenabfällen.
     dropoff_other: Der Stahl lässt sich einschmelzen, und im Müllsack könnte die Klinge jemanden verletzen.
   invasive_plant:
@@ -224,7 +224,7 @@ reason:
     hazardous: Moderne Lampen enthalten eine kleine Platine und manche auch Quecksilber. Sie sind kein normales Glas.
   meat_fish:
     food: Die Anlage erhitzt Speisereste, bis Keime absterben. So werden auch Fleisch und Fisch sicher zu Biogas oder Kompost.
-    general: Fleisch und Fisch müssen gegen Keime erhitzt werden, und keine getrennte Sammlung nimmt sie hier an.
+    general: Fleisch und Fisch müssen gegen Keime erhitzt werden und werden hier deshalb meist nicht getrennt gesammelt.
   medicine:
     hazardous: Wirkstoffe gelangen durch Kläranlagen in die Flüsse. Reste werden deshalb kontrolliert verbrannt.
     general: Der Restabfall wird hier so behandelt, dass solche Mittel unschädlich werden. Über den Abfluss kämen sie in die Flüsse.
@@ -275,7 +275,7 @@ reason:
     deposit: Auf Milchgetränke in Plastikflaschen gibt es hier Pfand, das du bei der Rückgabe wiederbekommst.
   plastic_tub:
     recycling: Scanner in der Sortieranlage erkennen jede Kunststoffsorte, sodass sie für neue Produkte eingeschmolzen werden kann.
-    general: Becher und Schalen bestehen aus vielen verschiedenen Kunststoffen, und die übliche Sammlung hier verwertet nur Flaschen.
+    general: Becher und Schalen bestehen aus vielen verschiedenen Kunststoffen, und die übliche Sammlung hier nimmt diese Art nicht an.
     dropoff_other: Farbspuren würden die Lebensmittelverpackungen in der Tonne verunreinigen.
     hazardous: Auch eine trockene Farbschicht kann Schadstoffe enthalten. Der Behälter wird hier deshalb wie Farbe behandelt.
   plastic_tube:

@@ -156,6 +156,7 @@ tip:
 
   # Clothes and fabric
   clean_and_dry: Achte darauf, dass alles sauber und trocken ist.
+  no_need_to_wash: Was in den Müll kommt, musst du vorher nicht waschen.
   bag_textiles: Ein zugebundener Sack schützt vor Nässe und Schmutz.
   empty_pockets: Leere die Taschen.
   tie_pairs: Binde Paare zusammen, damit sie nicht getrennt werden.

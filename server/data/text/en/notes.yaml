@@ -20,12 +20,14 @@ condition:
   no_deposit_mark: No deposit mark?
   no_food_collection: No food waste collection at your home?
   no_such_bin: No such bin at your home?
-  not_empty: Not completely empty?
+  not_empty: Anything still inside?
   not_packaging: Bought as a product, not as packaging?
   packaging: Came as packaging?
   private_house: Live in a house with its own bins?
   refillable: A refillable bottle with a deposit?
+  refused_by_shop: Refused by the shop?
   small_amount: Only a small amount?
+  small_item: Only a small item?
   still_usable: Still usable?
   too_big: Too big for the bin?
   worn_out: Worn out?
@@ -34,7 +36,6 @@ condition:
   ch_pet_logo: Has the PET recycling logo?
   ch_plastics_bag: Have a paid plastics bag that takes it, such as RecyBag?
   ch_refused: Not allowed in your commune's organic waste?
-  de_blue_receipt: A blue-grey receipt?
   de_feathers: Clean, and filled with feathers or down?
   de_no_sharps_container: No puncture-proof container to seal it in?
   de_plants_only: Does your Biotonne take plant waste only?

@@ -8,7 +8,7 @@ reason:
     hazardous: Any gas left in the can is under pressure and often flammable, so it can explode when a lorry crushes it.
   aluminium_foil:
     recycling: Aluminium can be melted down again and again, with about a twentieth of the energy that new metal needs.
-    general: The local sorting plant is set up for cans, and cannot recover aluminium this thin or greasy.
+    general: Foil is thin, often greasy and not always packaging, so the metal collection here does not usually take it.
     dropoff_other: The aluminium is worth saving, but the household collection here is not meant for this form of it.
   asbestos:
     hazardous: When it is broken or disturbed it sheds invisible fibres that can cause lung cancer decades later.
@@ -45,7 +45,7 @@ reason:
     general: The cardboard collection here is for packaging only, and this card is too coarse to become printing paper.
   cardboard_packaging:
     paper: Its long, strong fibres can be pulped and made into new packaging many times over.
-    general: It usually has a coating or powder left in it, which would spoil the pulp at the paper mill.
+    general: The paper collection here refuses this sort of pack, because coatings, leftovers or worn-out fibres make poor pulp.
   ceramics:
     general: Fired clay does not melt in a glass furnace, so a single shard can ruin a whole batch of new bottles.
     dropoff_other: Fired clay neither burns nor melts with glass, but it can be crushed and used in place of gravel.
@@ -79,7 +79,7 @@ reason:
     dropoff_other: Capsules of every material are collected together here, because even compostable ones rot too slowly for food waste.
   cooked_food:
     food: The plant heats food enough to kill germs, then turns it into biogas or compost instead of wasting it.
-    general: Cooked food and dairy need heat treatment before they can go on the land, and no collection here offers that.
+    general: Cooked food and dairy need heat treatment, and runny food leaks, so this is not usually collected separately here.
   cooking_oil:
     dropoff_other: In a drain it sets and blocks the pipes, but collected by itself it can be made into biodiesel.
     general: In a drain it sets and blocks the pipes. Sealed in a container, it can travel safely with other rubbish.
@@ -196,7 +196,7 @@ reason:
     recycling: It is the same soft plastic as wrapping film, and the collection here can melt it into new bags.
     general: Thin film tangles in sorting machines, and what is bought on a roll does not count as packaging.
   hygiene_product:
-    general: It may carry germs and is usually made of mixed materials, so it cannot be recycled or flushed.
+    general: Used hygiene products may carry germs, and are too soiled or too mixed to be recycled.
     food: Soft paper has fibres too short to recycle, but they rot quickly with food waste.
     dropoff_other: The steel can be melted down as scrap, and in a bag the blade could cut someone.
   invasive_plant:
@@ -225,7 +225,7 @@ reason:
     hazardous: Modern bulbs have a small circuit board inside, and some hold mercury, so they are not ordinary glass.
   meat_fish:
     food: The plant heats food enough to kill germs, so even meat and fish can safely become biogas or compost.
-    general: Meat and fish need heat treatment to kill germs, and no separate collection here accepts them.
+    general: Meat and fish need heat treatment to kill germs, so they are not usually collected separately here.
   medicine:
     hazardous: Active ingredients pass through sewage works into rivers, so leftovers are burnt under control.
     general: General waste is treated here in a way that deals with this safely. Down a drain it would reach rivers.
@@ -276,7 +276,7 @@ reason:
     deposit: Milk drinks in plastic bottles carry a deposit here, which you get back when you return the bottle.
   plastic_tub:
     recycling: Scanners at the sorting plant tell each kind of plastic apart, so it can be melted into new products.
-    general: Pots and trays are made of many different plastics, and the ordinary collection here can only use bottles.
+    general: Pots, cups and trays are made of many different plastics, and the ordinary collection here does not take this sort.
     dropoff_other: Traces of paint would spoil the food packaging in a household bin.
     hazardous: Even a dry film of paint can hold harmful substances, so it is treated like paint here.
   plastic_tube:

@@ -158,6 +158,7 @@ tip:
 
   # Clothes and fabric
   clean_and_dry: Make sure that it is clean and dry.
+  no_need_to_wash: If it goes out as rubbish, there is no need to wash it.
   bag_textiles: Put it in a tied bag to keep out damp and dirt.
   empty_pockets: Empty the pockets.
   tie_pairs: Tie pairs together so that they do not get separated.

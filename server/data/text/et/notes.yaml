@@ -17,12 +17,14 @@ condition:
   no_deposit_mark: Pandimärki pole?
   no_food_collection: Sinu kodu juures toidujäätmeid ei koguta?
   no_such_bin: Sinu kodu juures sellist konteinerit pole?
-  not_empty: Pole päris tühi?
+  not_empty: Kas midagi on veel sees?
   not_packaging: Ostetud tootena, mitte pakendina?
   packaging: Kas see oli pakend?
   private_house: Elad oma konteineritega eramajas?
   refillable: Pandiga korduskasutuspudel?
+  refused_by_shop: Pood ei võta vastu?
   small_amount: Ainult väike kogus?
+  small_item: Ainult väike ese?
   still_usable: Veel kasutuskõlblik?
   too_big: Ei mahu konteinerisse?
   worn_out: Kulunud või katki?
@@ -31,7 +33,6 @@ condition:
   ch_pet_logo: Kas sellel on PET-ringluse logo?
   ch_plastics_bag: Kas sul on tasuline plastikogumiskott, kuhu see sobib, näiteks RecyBag?
   ch_refused: Sinu omavalitsus ei luba seda biojäätmete hulka?
-  de_blue_receipt: Sinakashall tšekk?
   de_feathers: Puhas ning sule- või udusuletäidisega?
   de_no_sharps_container: Pole torkekindlat anumat, kuhu see sulgeda?
   de_plants_only: Kas sinu Biotonne on ainult taimsetele jäätmetele?

@@ -7,7 +7,7 @@ reason:
     hazardous: Pudelisse jäänud gaas on rõhu all ja sageli tuleohtlik, nii et see võib prügiauto pressis plahvatada.
   aluminium_foil:
     recycling: Alumiiniumi saab aina uuesti sulatada ja selleks kulub umbes kakskümmend korda vähem energiat kui uue metalli tootmiseks.
-    general: Kohalik sortimistehas on mõeldud purkidele ega saa nii õhukest või rasvast alumiiniumi kätte.
+    general: Foolium on õhuke, sageli rasvane ega ole alati pakend, seega siinne metallikogumine seda tavaliselt vastu ei võta.
     dropoff_other: Alumiinium on väärt materjal, kuid sellisel kujul seda siin kodude juurest ei koguta.
   asbestos:
     hazardous: Purunedes või liigutamisel eraldab see nähtamatuid kiude, mis võivad aastakümneid hiljem põhjustada kopsuvähki.
@@ -44,7 +44,7 @@ reason:
     general: Papina kogutakse siin ainult pakendeid ja trükipaberi tegemiseks on see liiga jäme.
   cardboard_packaging:
     paper: Selle pikkadest ja tugevatest kiududest saab mitu korda uusi pakendeid teha.
-    general: Tavaliselt on sellel kattekiht või sees pulbrijääke, mis rikuksid paberimassi.
+    general: Siinne paberikogumine sellist pakendit vastu ei võta, sest kattekihid, jäägid või kulunud kiud rikuvad paberimassi.
   ceramics:
     general: Põletatud savi klaasiahjus ei sula, nii et üksainus kild võib rikkuda terve partii uusi pudeleid.
     dropoff_other: Põletatud savi ei põle ega sula koos klaasiga, kuid purustatult saab seda kasutada killustiku asemel.
@@ -78,7 +78,7 @@ reason:
     dropoff_other: Siin kogutakse igast materjalist kapslid koos, sest ka kompostitavad lagunevad biojäätmete jaoks liiga aeglaselt.
   cooked_food:
     food: Tehas kuumutab toitu, et hävitada pisikud, ja teeb sellest siis biogaasi või komposti.
-    general: Valmistoit ja piimatooted vajavad enne põllule jõudmist kuumtöötlust, mida ükski siinne kogumine ei paku.
+    general: Valmistoit ja piimatooted vajavad kuumtöötlust ning vedel toit lekib, seega seda siin tavaliselt eraldi ei koguta.
   cooking_oil:
     dropoff_other: Kanalisatsioonis see hangub ja ummistab torud, kuid eraldi kogutuna saab sellest biodiislit.
     general: Kanalisatsioonis see hangub ja ummistab torud. Suletud anumas võib selle panna muu prügi hulka.
@@ -195,7 +195,7 @@ reason:
     recycling: See on sama pehme plast kui pakkekile ja siin saab selle uuteks kottideks sulatada.
     general: Õhuke kile takerdub sortimismasinatesse ja rullina ostetud kilet ei loeta pakendiks.
   hygiene_product:
-    general: See võib kanda pisikuid ja on tavaliselt mitmest materjalist, seega ei sobi see ringlusse ega WC-potti.
+    general: Kasutatud hügieenitarbed võivad kanda pisikuid ning on ringlussevõtuks liiga määrdunud või mitmest materjalist.
     food: Pehme paberi kiud on ringlussevõtuks liiga lühikesed, kuid lagunevad koos toidujäätmetega kiiresti.
     dropoff_other: Terase saab vanametallina üles sulatada ja prügikotis võiks tera kedagi vigastada.
   invasive_plant:
@@ -224,7 +224,7 @@ reason:
     hazardous: Tänapäeva pirnides on väike trükkplaat ja mõnes ka elavhõbedat, nii et need pole tavaline klaas.
   meat_fish:
     food: Tehas kuumutab toitu, et hävitada pisikud, nii et ka lihast ja kalast saab ohutult biogaasi või komposti.
-    general: Liha ja kala vajavad pisikute hävitamiseks kuumtöötlust ning siin neid eraldi ei koguta.
+    general: Liha ja kala vajavad pisikute hävitamiseks kuumtöötlust, seega neid siin tavaliselt eraldi ei koguta.
   medicine:
     hazardous: Toimeained jõuavad läbi reoveepuhasti jõgedesse, seepärast põletatakse ravimijäägid kontrollitult.
     general: Segajäätmeid käideldakse siin nii, et see hävib ohutult. Kanalisatsioonist jõuaks see jõgedesse.
@@ -275,7 +275,7 @@ reason:
     deposit: Plastpudelis piimajookidel on siin pant, mille saad pudelit tagastades kätte.
   plastic_tub:
     recycling: Sortimistehase skannerid eristavad plastiliike, nii et igaühest saab sulatada uusi tooteid.
-    general: Topse ja karpe tehakse paljudest eri plastidest ning siinne tavakogumine saab kasutada ainult pudeleid.
+    general: Topse ja karpe tehakse paljudest eri plastidest ning siinne tavakogumine seda liiki vastu ei võta.
     dropoff_other: Värvijäägid rikuksid koduses konteineris toidupakendid.
     hazardous: Ka kuivanud värvikihis võib olla kahjulikke aineid, seega käideldakse seda siin nagu värvi.
   plastic_tube:

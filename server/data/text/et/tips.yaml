@@ -156,6 +156,7 @@ tip:
 
   # Clothes and fabric
   clean_and_dry: Vaata, et see oleks puhas ja kuiv.
+  no_need_to_wash: Kui see läheb prügisse, pole seda vaja pesta.
   bag_textiles: Pane see kinnisesse kotti, et niiskus ja mustus ligi ei pääseks.
   empty_pockets: Tee taskud tühjaks.
   tie_pairs: Seo paarid kokku, et need lahku ei läheks.

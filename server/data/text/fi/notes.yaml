@@ -18,12 +18,14 @@ condition:
   no_deposit_mark: Ei panttimerkkiä?
   no_food_collection: Eikö kotonasi kerätä biojätettä?
   no_such_bin: Eikö kotonasi ole tätä astiaa?
-  not_empty: Ei täysin tyhjä?
+  not_empty: Onko sisällä vielä jotain?
   not_packaging: Ostettu tuotteena eikä pakkauksena?
   packaging: Tuliko se pakkauksena?
   private_house: Asutko omakotitalossa, jolla on omat astiat?
   refillable: Pantillinen uudelleentäytettävä pullo?
+  refused_by_shop: Eikö kauppa ota sitä vastaan?
   small_amount: Vain pieni määrä?
+  small_item: Vain pieni esine?
   still_usable: Vielä käyttökelpoinen?
   too_big: Liian iso astiaan?
   worn_out: Loppuun kulunut?
@@ -32,7 +34,6 @@ condition:
   ch_pet_logo: Onko siinä PET-kierrätysmerkki?
   ch_plastics_bag: Onko sinulla maksullinen muovinkeräyssäkki, johon se käy, kuten RecyBag?
   ch_refused: Eikö se käy kuntasi biojätteeseen?
-  de_blue_receipt: Siniharmaa kuitti?
   de_feathers: Puhdas ja höyhen- tai untuvatäytteinen?
   de_no_sharps_container: Eikö sinulla ole pistonkestävää astiaa?
   de_plants_only: Saako Biotonne-astiaasi laittaa vain kasvijätettä?

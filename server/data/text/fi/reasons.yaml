@@ -7,7 +7,7 @@ reason:
     hazardous: Pulloon jäänyt kaasu on paineistettua ja usein syttyvää, joten pullo voi räjähtää jäteauton puristimessa.
   aluminium_foil:
     recycling: Alumiinin voi sulattaa yhä uudelleen, ja energiaa kuluu vain noin kahdeskymmenesosa uuteen metalliin verrattuna.
-    general: Paikallinen lajittelulaitos on tehty tölkeille eikä saa talteen näin ohutta tai rasvaista alumiinia.
+    general: Folio on ohutta, usein rasvaista eikä aina pakkaus, joten metallinkeräys ei täällä yleensä ota sitä vastaan.
     dropoff_other: Alumiini kannattaa ottaa talteen, mutta kotien keräystä ei ole täällä tarkoitettu tällaiselle alumiinille.
   asbestos:
     hazardous: Rikottaessa tai käsiteltäessä siitä irtoaa näkymättömiä kuituja, jotka voivat aiheuttaa keuhkosyövän vuosikymmeniä myöhemmin.
@@ -44,7 +44,7 @@ reason:
     general: Kartonkikeräys on täällä vain pakkauksille, ja painopaperiksi tämä kartonki on liian karkeaa.
   cardboard_packaging:
     paper: Sen pitkistä ja vahvoista kuiduista voi tehdä uusia pakkauksia moneen kertaan.
-    general: Siinä on yleensä pinnoite tai jauheen jäämiä, jotka pilaisivat paperitehtaan massan.
+    general: Keräys ei täällä ota tällaisia pakkauksia, koska pinnoitteet, jäämät tai kuluneet kuidut heikentävät paperimassaa.
   ceramics:
     general: Poltettu savi ei sula lasiuunissa, joten yksikin siru voi pilata kokonaisen erän uusia pulloja.
     dropoff_other: Poltettu savi ei pala eikä sula lasin mukana, mutta murskattuna se korvaa soraa.
@@ -78,7 +78,7 @@ reason:
     dropoff_other: Kaikki kapselit kerätään täällä yhdessä, koska kompostoituvatkin maatuvat biojätteeseen liian hitaasti.
   cooked_food:
     food: Laitos tuhoaa taudinaiheuttajat kuumentamalla ja tekee ruoasta biokaasua tai kompostia, joten se ei mene hukkaan.
-    general: Kypsä ruoka ja maitotuotteet on kuumennettava ennen pellolle levitystä, eikä täällä ole siihen sopivaa keräystä.
+    general: Kypsä ruoka ja maitotuotteet on kuumennettava, ja nestemäinen ruoka vuotaa, joten tätä ei täällä yleensä kerätä erikseen.
   cooking_oil:
     dropoff_other: Viemärissä se jähmettyy ja tukkii putket, mutta erikseen kerättynä siitä voi tehdä biodieseliä.
     general: Viemärissä se jähmettyy ja tukkii putket. Suljetussa astiassa se kulkee turvallisesti muiden roskien mukana.
@@ -195,7 +195,7 @@ reason:
     recycling: Se on samaa pehmeää muovia kuin pakkauskalvot, ja täällä kerättynä sen voi sulattaa uusiksi pusseiksi.
     general: Ohut kalvo sotkeutuu lajittelukoneisiin, eikä rullana ostettua lasketa pakkaukseksi.
   hygiene_product:
-    general: Siinä voi olla taudinaiheuttajia ja se on yleensä sekamateriaalia, joten sitä ei voi kierrättää eikä laittaa viemäriin.
+    general: Käytetyissä hygieniatuotteissa voi olla taudinaiheuttajia, ja ne ovat kierrätykseen liian likaisia tai sekamateriaalia.
     food: Pehmopaperin kuidut ovat kierrätykseen liian lyhyitä, mutta maatuvat nopeasti biojätteen mukana.
     dropoff_other: Teräksen voi sulattaa romuna, ja pussissa terä voisi viiltää jotakuta.
   invasive_plant:
@@ -224,7 +224,7 @@ reason:
     hazardous: Nykylampuissa on pieni piirilevy ja osassa elohopeaa, joten ne eivät ole tavallista lasia.
   meat_fish:
     food: Laitos tuhoaa taudinaiheuttajat kuumentamalla, joten myös lihasta ja kalasta saadaan turvallisesti biokaasua tai kompostia.
-    general: Liha ja kala on kuumennettava taudinaiheuttajien tuhoamiseksi, eikä niille ole täällä erilliskeräystä.
+    general: Liha ja kala on kuumennettava taudinaiheuttajien tuhoamiseksi, joten niitä ei täällä yleensä kerätä erikseen.
   medicine:
     hazardous: Lääkeaineet kulkeutuvat puhdistamoiden läpi vesistöihin, joten ylijääneet lääkkeet poltetaan valvotusti.
     general: Sekajäte käsitellään täällä niin, että tämäkin häviää turvallisesti. Viemäristä se päätyisi vesistöihin.
@@ -275,7 +275,7 @@ reason:
     deposit: Maitojuomien muovipulloissa on täällä pantti, jonka saat takaisin palauttamalla pullon.
   plastic_tub:
     recycling: Lajittelulaitoksen tunnistimet erottavat muovilaadut toisistaan, joten sen voi sulattaa uusiksi tuotteiksi.
-    general: Purkkeja ja rasioita tehdään monesta eri muovista, ja tavallinen keräys voi täällä hyödyntää vain pullot.
+    general: Purkkeja ja rasioita tehdään monesta eri muovista, eikä tavallinen keräys ota täällä tällaisia vastaan.
     dropoff_other: Maalijäämät pilaisivat kodin keräysastian elintarvikepakkaukset.
     hazardous: Kuivassakin maalikalvossa voi olla haitallisia aineita, joten se käsitellään täällä maalina.
   plastic_tube:

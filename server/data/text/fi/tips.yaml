@@ -148,6 +148,7 @@ tip:
   must_be_hard: Tarkista, että se on läpikotaisin kovaa. Märkä aines lajitellaan maalina.
 
   clean_and_dry: Varmista, että se on puhdas ja kuiva.
+  no_need_to_wash: Jos se menee roskiin, sitä ei tarvitse pestä.
   bag_textiles: Pakkaa se suljettuun pussiin suojaan kosteudelta ja lialta.
   empty_pockets: Tyhjennä taskut.
   tie_pairs: Sido parit yhteen, etteivät ne joudu erilleen.

@@ -17,12 +17,14 @@ condition:
   no_deposit_mark: Nėra užstato ženklo?
   no_food_collection: Jūsų maisto atliekos atskirai nerenkamos?
   no_such_bin: Neturite tokio konteinerio?
-  not_empty: Ne visai tuščia?
+  not_empty: Viduje dar kas nors liko?
   not_packaging: Pirkta kaip prekė, o ne kaip pakuotė?
   packaging: Tai buvo prekės pakuotė?
   private_house: Gyvenate individualiame name su savo konteineriais?
   refillable: Daugkartinis butelis su užstatu?
+  refused_by_shop: Parduotuvė nepriima?
   small_amount: Tik nedidelis kiekis?
+  small_item: Tik nedidelis daiktas?
   still_usable: Dar tinka naudoti?
   too_big: Netelpa į konteinerį?
   worn_out: Susidėvėjo?
@@ -31,7 +33,6 @@ condition:
   ch_pet_logo: Yra PET perdirbimo ženklas?
   ch_plastics_bag: Turite tam tinkamą mokamą plastiko maišą, pvz., „RecyBag“?
   ch_refused: Jūsų savivaldybė neleidžia to mesti į biologines atliekas?
-  de_blue_receipt: Čekis melsvai pilkas?
   de_feathers: Švaru, o užpildas – plunksnos ar pūkai?
   de_no_sharps_container: Neturite sandaraus nepraduriamo indo?
   de_plants_only: Į jūsų „Biotonne“ metamos tik augalinės atliekos?

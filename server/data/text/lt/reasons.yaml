@@ -7,7 +7,7 @@ reason:
     hazardous: Balionėlyje likusios dujos yra suslėgtos ir dažnai degios, todėl šiukšliavežėje suspaustas jis gali sprogti.
   aluminium_foil:
     recycling: Aliuminį galima lydyti vėl ir vėl, o energijos tam reikia maždaug dvidešimt kartų mažiau nei naujam metalui.
-    general: Vietinė rūšiavimo gamykla pritaikyta skardinėms ir tokio plono ar riebaluoto aliuminio neatskiria.
+    general: Folija plona, dažnai riebaluota ir ne visada yra pakuotė, todėl čia su metalu paprastai nerenkama.
     dropoff_other: Aliuminį verta išsaugoti, bet tokio pavidalo jis čia iš namų nerenkamas.
   asbestos:
     hazardous: Laužomas ar judinamas asbestas skleidžia nematomas skaidulas, kurios po dešimtmečių gali sukelti plaučių vėžį.
@@ -44,7 +44,7 @@ reason:
     general: Su kartonu čia renkamos tik pakuotės, o spaudos popieriui šis kartonas per šiurkštus.
   cardboard_packaging:
     paper: Ilgus ir tvirtus plaušus galima daug kartų perdirbti į naujas pakuotes.
-    general: Tokia pakuotė paprastai turi dangą arba miltelių likučių, kurie sugadintų popieriaus masę.
+    general: Tokios pakuotės čia su popieriumi nerenkamos, nes dangos, likučiai ar susidėvėjęs pluoštas gadina popieriaus masę.
   ceramics:
     general: Degtas molis stiklo krosnyje neišsilydo, todėl viena šukė gali sugadinti visą naujų butelių partiją.
     dropoff_other: Degtas molis nedega ir nesilydo su stiklu, bet sutrupintas gali pakeisti žvyrą.
@@ -78,7 +78,7 @@ reason:
     dropoff_other: Visų rūšių kapsulės čia renkamos kartu, nes net kompostuojamos su maisto atliekomis suirtų per lėtai.
   cooked_food:
     food: Gamykloje maistas pakaitinamas, kad žūtų mikrobai, ir paverčiamas biodujomis ar kompostu.
-    general: Pagamintą maistą ir pieno produktus prieš tręšiant reikia apdoroti karščiu, o čia tokio surinkimo nėra.
+    general: Pagamintą maistą ir pieno produktus reikia apdoroti karščiu, o skystas maistas išteka, todėl čia tai paprastai atskirai nerenkama.
   cooking_oil:
     dropoff_other: Kanalizacijoje aliejus sustingsta ir užkemša vamzdžius, o surinktas atskirai gali tapti biodyzelinu.
     general: Kanalizacijoje aliejus sustingsta ir užkemša vamzdžius. Sandariame inde jį saugu mesti su kitomis šiukšlėmis.
@@ -195,7 +195,7 @@ reason:
     recycling: Tai toks pat minkštas plastikas kaip pakavimo plėvelė, tad čia surinktas jis gali tapti naujais maišeliais.
     general: Plona plėvelė įsipainioja į rūšiavimo įrenginius, o pirkta ritinėliu ji nelaikoma pakuote.
   hygiene_product:
-    general: Tokiose atliekose gali būti mikrobų, o medžiagos paprastai mišrios, todėl negalima nei perdirbti, nei mesti į unitazą.
+    general: Panaudotose higienos priemonėse gali būti mikrobų, o perdirbti jos per nešvarios arba iš mišrių medžiagų.
     food: Minkšto popieriaus plaušai per trumpi perdirbti, bet greitai suyra su maisto atliekomis.
     dropoff_other: Plieną galima perlydyti, o šiukšlių maiše peiliukas galėtų ką nors sužeisti.
   invasive_plant:
@@ -224,7 +224,7 @@ reason:
     hazardous: Šiuolaikinėse lemputėse yra elektronikos, kai kuriose ir gyvsidabrio, todėl tai ne paprastas stiklas.
   meat_fish:
     food: Gamykloje maistas pakaitinamas, kad žūtų mikrobai, tad net mėsa ir žuvis saugiai virsta biodujomis ar kompostu.
-    general: Mėsą ir žuvį reikia apdoroti karščiu, kad žūtų mikrobai, o čia jos atskirai nerenkamos.
+    general: Mėsą ir žuvį reikia apdoroti karščiu, kad žūtų mikrobai, todėl čia jos paprastai atskirai nerenkamos.
   medicine:
     hazardous: Veikliosios medžiagos pro nuotekų valyklas patenka į upes, todėl vaistų likučiai saugiai sudeginami.
     general: Mišrios atliekos čia tvarkomos taip, kad tai nekelia pavojaus. Per kanalizaciją tai patektų į upes.
@@ -275,7 +275,7 @@ reason:
     deposit: Pieno gėrimų plastikiniams buteliams čia taikomas užstatas, kurį atgaunate grąžinę butelį.
   plastic_tub:
     recycling: Rūšiavimo gamyklos skaitytuvai atskiria plastiko rūšis, tad jį galima perlydyti į naujus gaminius.
-    general: Indeliai ir dėklai gaminami iš įvairaus plastiko, o čia įprastai renkami tik buteliai.
+    general: Indeliai ir dėklai gaminami iš įvairaus plastiko, o tokie čia įprastai nerenkami.
     dropoff_other: Dažų likučiai konteineryje užterštų maisto pakuotes.
     hazardous: Net išdžiūvusiuose dažuose gali būti kenksmingų medžiagų, todėl tara čia tvarkoma kaip dažai.
   plastic_tube:

@@ -156,6 +156,7 @@ tip:
 
   # Clothes and fabric
   clean_and_dry: Įsitikinkite, kad viskas švaru ir sausa.
+  no_need_to_wash: Jei metate į šiukšles, skalbti nereikia.
   bag_textiles: Sudėkite į maišą ir užriškite, kad nesudrėktų ir neišsiteptų.
   empty_pockets: Ištuštinkite kišenes.
   tie_pairs: Suriškite poromis, kad neišsiskirtų.

@@ -17,12 +17,14 @@ condition:
   no_deposit_mark: Nav depozīta zīmes?
   no_food_collection: Pie mājas nevāc pārtikas atkritumus?
   no_such_bin: Pie mājas nav šāda konteinera?
-  not_empty: Nav pilnīgi tukšs?
+  not_empty: Iekšā vēl kaut kas palicis?
   not_packaging: Pirkts kā prece, nevis kā iepakojums?
   packaging: Bija preces iepakojums?
   private_house: Dzīvojat privātmājā ar saviem konteineriem?
   refillable: Atkārtoti uzpildāma depozīta pudele?
+  refused_by_shop: Veikals nepieņem?
   small_amount: Tikai neliels daudzums?
+  small_item: Tikai neliels priekšmets?
   still_usable: Vēl var lietot?
   too_big: Neietilpst konteinerā?
   worn_out: Nolietots?
@@ -31,7 +33,6 @@ condition:
   ch_pet_logo: Ir PET pārstrādes logotips?
   ch_plastics_bag: Jums ir maksas plastmasas maiss, kurā tas der, piemēram, RecyBag?
   ch_refused: Jūsu pašvaldībā to nedrīkst mest bioatkritumos?
-  de_blue_receipt: Zilganpelēks čeks?
   de_feathers: Tīrs un ar spalvu vai dūnu pildījumu?
   de_no_sharps_container: Nav necaurdurama trauka, kurā to noslēgt?
   de_plants_only: Jūsu Biotonne ir tikai augu atkritumiem?

@@ -7,7 +7,7 @@ reason:
     hazardous: Baloniņā palikusī gāze ir zem spiediena un bieži viegli uzliesmo, tāpēc atkritumu mašīnas presē tas var sprāgt.
   aluminium_foil:
     recycling: Alumīniju var pārkausēt atkal un atkal, patērējot apmēram divdesmito daļu no jaunam metālam vajadzīgās enerģijas.
-    general: Vietējā šķirošanas rūpnīca ir pielāgota bundžām un nespēj atgūt tik plānu vai taukainu alumīniju.
+    general: Folija ir plāna, bieži taukaina un ne vienmēr ir iepakojums, tāpēc šeit kopā ar metālu to parasti nevāc.
     dropoff_other: Alumīniju ir vērts saglabāt, taču šejienes mājsaimniecību konteineri šādam alumīnijam nav paredzēti.
   asbestos:
     hazardous: Laužot vai kustinot no tā izdalās neredzamas šķiedras, kas pēc gadu desmitiem var izraisīt plaušu vēzi.
@@ -44,7 +44,7 @@ reason:
     general: Šeit vāc tikai kartona iepakojumu, bet drukas papīram šāds kartons ir par rupju.
   cardboard_packaging:
     paper: Tā garās, izturīgās šķiedras var daudzas reizes pārstrādāt jaunā iepakojumā.
-    general: Tam parasti ir pārklājums vai pulvera paliekas, kas fabrikā sabojātu papīra masu.
+    general: Šādu iepakojumu šeit kopā ar papīru nevāc, jo pārklājumi, atlikumi vai nolietotas šķiedras bojā papīra masu.
   ceramics:
     general: Apdedzināts māls stikla krāsnī nekūst, tāpēc viena lauska var sabojāt veselu jaunu pudeļu partiju.
     dropoff_other: Apdedzināts māls nedeg un nekūst kopā ar stiklu, taču to var sasmalcināt un izmantot grants vietā.
@@ -78,7 +78,7 @@ reason:
     dropoff_other: Šeit visu materiālu kapsulas vāc kopā, jo pat kompostējamās bioatkritumos sadalās pārāk lēni.
   cooked_food:
     food: Rūpnīcā ēdienu uzkarsē, lai iznīcinātu mikrobus, un pēc tam pārvērš biogāzē vai kompostā.
-    general: Gatavs ēdiens un piena produkti pirms nonākšanas augsnē ir termiski jāapstrādā, bet šeit tādas iespējas nav.
+    general: Gatavs ēdiens un piena produkti ir termiski jāapstrādā, bet šķidrs ēdiens iztek, tāpēc šeit to parasti atsevišķi nevāc.
   cooking_oil:
     dropoff_other: Kanalizācijā eļļa sacietē un aizsprosto caurules, bet no atsevišķi savāktas var ražot biodīzeļdegvielu.
     general: Kanalizācijā eļļa sacietē un aizsprosto caurules. Noslēgtā traukā to var droši izvest ar citiem atkritumiem.
@@ -195,7 +195,7 @@ reason:
     recycling: Tā ir tāda pati mīkstā plastmasa kā iepakojuma plēve, un šeit to var pārkausēt jaunos maisiņos.
     general: Plāna plēve sapinas šķirošanas iekārtās, un rullī pirkto neuzskata par iepakojumu.
   hygiene_product:
-    general: Higiēnas precēs var būt mikrobi, un tās parasti ir no vairākiem materiāliem, tāpēc neder ne pārstrādei, ne kanalizācijai.
+    general: Lietotās higiēnas precēs var būt mikrobi, un pārstrādei tās ir pārāk netīras vai no vairākiem materiāliem.
     food: Mīkstā papīra šķiedras pārstrādei ir par īsu, bet kopā ar pārtiku tās ātri sadalās.
     dropoff_other: Tēraudu var pārkausēt, bet atkritumu maisā asmens varētu kādu savainot.
   invasive_plant:
@@ -224,7 +224,7 @@ reason:
     hazardous: Mūsdienu spuldzēs ir neliela elektroniskā plate, dažās arī dzīvsudrabs, tāpēc tās nav parasts stikls.
   meat_fish:
     food: Rūpnīcā pārtiku uzkarsē, lai iznīcinātu mikrobus, tāpēc arī gaļa un zivis var droši kļūt par biogāzi vai kompostu.
-    general: Gaļa un zivis ir termiski jāapstrādā, lai iznīcinātu mikrobus, un šeit tās atsevišķi nevāc.
+    general: Gaļa un zivis ir termiski jāapstrādā, lai iznīcinātu mikrobus, tāpēc šeit tās parasti atsevišķi nevāc.
   medicine:
     hazardous: Aktīvās vielas caur attīrīšanas iekārtām nonāk upēs, tāpēc zāļu atlikumus kontrolēti sadedzina.
     general: Sadzīves atkritumus šeit apstrādā tā, ka šīs vielas kaitējumu nerada. Pa kanalizāciju tās nonāktu upēs.
@@ -275,7 +275,7 @@ reason:
     deposit: Piena dzērieniem plastmasas pudelēs šeit ir depozīta maksa, ko atgūstat, nododot pudeli.
   plastic_tub:
     recycling: Šķirošanas rūpnīcas skeneri atšķir plastmasas veidus, tāpēc to var pārkausēt jaunos izstrādājumos.
-    general: Trauciņus un paliktņus ražo no daudziem plastmasas veidiem, bet šejienes parastajā šķirošanā der tikai pudeles.
+    general: Trauciņus un paliktņus ražo no daudziem plastmasas veidiem, un šejienes parastajā šķirošanā šādus nepieņem.
     dropoff_other: Krāsas paliekas konteinerā sabojātu pārtikas iepakojumu.
     hazardous: Pat sausā krāsas kārtiņā var būt kaitīgas vielas, tāpēc šeit ar to rīkojas kā ar krāsu.
   plastic_tube:

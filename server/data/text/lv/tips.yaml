@@ -141,6 +141,7 @@ tip:
   let_harden: Vispirms ļaujiet krāsai vai līmei sacietēt.
   must_be_hard: Pārbaudiet, vai viss ir sacietējis. Kas vēl ir šķidrs, skaitās krāsa.
   clean_and_dry: Pārliecinieties, ka viss ir tīrs un sauss.
+  no_need_to_wash: Ja metat atkritumos, mazgāt nevajag.
   bag_textiles: Ielieciet aizsietā maisā, lai pasargātu no mitruma un netīrumiem.
   empty_pockets: Iztukšojiet kabatas.
   tie_pairs: Sasieniet pa pāriem, lai tie neizjūk.

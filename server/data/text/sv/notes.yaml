@@ -17,12 +17,14 @@ condition:
   no_deposit_mark: Inget pantmärke?
   no_food_collection: Samlas matavfall inte in där du bor?
   no_such_bin: Inget sådant kärl där du bor?
-  not_empty: Inte helt tom?
+  not_empty: Finns det något kvar i?
   not_packaging: Köpt som en vara, inte som förpackning?
   packaging: Har det varit en förpackning?
   private_house: Bor du i småhus med egna kärl?
   refillable: En återfyllbar flaska med pant?
+  refused_by_shop: Tar butiken inte emot den?
   small_amount: Bara en liten mängd?
+  small_item: Bara ett litet föremål?
   still_usable: Går det fortfarande att använda?
   too_big: För stort för kärlet?
   worn_out: Utslitet?
@@ -31,7 +33,6 @@ condition:
   ch_pet_logo: Har den symbolen för PET-återvinning?
   ch_plastics_bag: Har du en avgiftsbelagd plastsäck som tar emot det, som RecyBag?
   ch_refused: Inte tillåtet i din kommuns bioavfall?
-  de_blue_receipt: Ett blågrått kvitto?
   de_feathers: Rent och fyllt med fjäder eller dun?
   de_no_sharps_container: Ingen sticksäker behållare att lägga det i?
   de_plants_only: Tar din Biotonne bara emot växtavfall?

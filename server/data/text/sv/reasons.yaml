@@ -7,7 +7,7 @@ reason:
     hazardous: Gas som finns kvar i burken står under tryck och är ofta brandfarlig, så den kan explodera när sopbilen pressar den.
   aluminium_foil:
     recycling: Aluminium kan smältas om gång på gång, med ungefär en tjugondel av energin som ny metall kräver.
-    general: Sorteringsanläggningen här är byggd för burkar och kan inte ta vara på så tunt eller flottigt aluminium.
+    general: Folie är tunn, ofta flottig och inte alltid en förpackning, så metallinsamlingen här tar oftast inte emot den.
     dropoff_other: Aluminiumet är värt att ta vara på, men hushållens insamling här är inte avsedd för det i den här formen.
   asbestos:
     hazardous: När asbest bryts eller rubbas sprids osynliga fibrer som kan ge lungcancer flera decennier senare.
@@ -44,7 +44,7 @@ reason:
     general: Kartonginsamlingen här är bara för förpackningar, och den här pappen är för grov för att bli tidningspapper.
   cardboard_packaging:
     paper: De långa, starka fibrerna kan lösas upp och bli nya förpackningar många gånger om.
-    general: Den har oftast en beläggning eller pulverrester, som skulle förstöra massan på pappersbruket.
+    general: Pappersinsamlingen här tar inte emot sådana förpackningar, eftersom beläggningar, rester eller slitna fibrer ger dålig massa.
   ceramics:
     general: Bränd lera smälter inte i en glasugn, så en enda skärva kan förstöra en hel sats nya flaskor.
     dropoff_other: Bränd lera varken brinner eller smälter med glas, men kan krossas och användas i stället för grus.
@@ -78,7 +78,7 @@ reason:
     dropoff_other: Här samlas kapslar av alla material in tillsammans, eftersom även komposterbara bryts ner för långsamt bland matavfallet.
   cooked_food:
     food: Anläggningen hettar upp maten så att smittämnen dör och gör sedan biogas eller kompost av den.
-    general: Tillagad mat och mejeriprodukter måste värmebehandlas innan de sprids på åkrar, och ingen insamling här gör det.
+    general: Tillagad mat och mejeriprodukter måste värmebehandlas och flytande mat läcker, så detta samlas oftast inte in för sig här.
   cooking_oil:
     dropoff_other: I avloppet stelnar oljan och sätter igen rören, men samlas den in för sig kan den bli biodiesel.
     general: I avloppet stelnar oljan och sätter igen rören. I en tät behållare kan den tryggt följa med övriga sopor.
@@ -195,7 +195,7 @@ reason:
     recycling: Det är samma mjukplast som i förpackningar, och insamlingen här kan smälta den till nya påsar.
     general: Tunn plast trasslar in sig i sorteringsmaskinerna, och det som köps på rulle räknas inte som förpackning.
   hygiene_product:
-    general: Hygienartiklar kan bära smitta och består oftast av flera material, så de kan varken återvinnas eller spolas ner.
+    general: Använda hygienartiklar kan bära smitta och är för smutsiga eller för blandade för att återvinnas.
     food: Mjukpapper har för korta fibrer för att återvinnas, men de bryts snabbt ner med matavfallet.
     dropoff_other: Stålet kan smältas om som skrot, och i en soppåse kunde någon skära sig på bladet.
   invasive_plant:
@@ -224,7 +224,7 @@ reason:
     hazardous: Moderna lampor har ett litet kretskort, och en del innehåller kvicksilver, så de är inte vanligt glas.
   meat_fish:
     food: Anläggningen hettar upp maten så att smittämnen dör, så även kött och fisk kan tryggt bli biogas eller kompost.
-    general: Kött och fisk måste värmebehandlas för att smittämnen ska dö, och ingen separat insamling här tar emot dem.
+    general: Kött och fisk måste värmebehandlas för att smittämnen ska dö, så de samlas oftast inte in för sig här.
   medicine:
     hazardous: De verksamma ämnena passerar reningsverken och når vattendragen, så resterna bränns under kontroll.
     general: Restavfallet behandlas här på ett sätt som tar hand om det säkert. Via avloppet skulle det nå vattendragen.
@@ -275,7 +275,7 @@ reason:
     deposit: Här är det pant på mjölkdrycker i plastflaska, och du får tillbaka den när du lämnar flaskan.
   plastic_tub:
     recycling: Skannrar på sorteringsanläggningen skiljer plastsorterna åt, så att de kan smältas till nya produkter.
-    general: Burkar och tråg görs av många olika plaster, och den vanliga insamlingen här kan bara använda flaskor.
+    general: Burkar och tråg görs av många olika plaster, och den vanliga insamlingen här tar inte emot den här sorten.
     dropoff_other: Färgresterna skulle förstöra matförpackningarna i hushållets kärl.
     hazardous: Även ett torrt färglager kan innehålla skadliga ämnen, så här behandlas hinken som färg.
   plastic_tube:

@@ -156,6 +156,7 @@ tip:
 
   # Clothes and fabric
   clean_and_dry: Se till att allt är rent och torrt.
+  no_need_to_wash: Ska det slängas i soporna behöver du inte tvätta det.
   bag_textiles: Packa i en knuten påse som skyddar mot fukt och smuts.
   empty_pockets: Töm fickorna.
   tie_pairs: Knyt ihop paren så att de inte kommer ifrån varandra.
