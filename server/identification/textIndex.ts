@@ -29,7 +29,24 @@ function getLexicon({ items, names }: Vocabulary, language: Language): Lexicon {
   const latest = latestLexicons.get(language);
   if (latest?.content === content) return latest.lexicon;
 
-  const lexicon = createLexicon(namedItems, language);
+  const lexicon = onFirstUse(language, () => createLexicon(namedItems, language));
   latestLexicons.set(language, { content, lexicon });
   return lexicon;
+}
+
+/** Most descriptions need one or two languages, and a start needs none. */
+function onFirstUse(language: Language, create: () => Lexicon): Lexicon {
+  let created: Lexicon | undefined;
+  const lexicon = (): Lexicon => (created ??= create());
+  return {
+    language,
+    get grammar() {
+      return lexicon().grammar;
+    },
+    findMeaning: (phrase) => lexicon().findMeaning(phrase),
+    findTerms: (words) => lexicon().findTerms(words),
+    knows: (word) => lexicon().knows(word),
+    startingLike: (stem) => lexicon().startingLike(stem),
+    endingLike: (stem) => lexicon().endingLike(stem),
+  };
 }
