@@ -40,8 +40,9 @@ export function getRulesVersion(database: Database): number {
   return Number(database.prepare('SELECT version FROM rules_version').pluck().get());
 }
 
+/** Every edited row adds one, so a bulk edit can have put the version ahead of the clock. */
 export function raiseRulesVersion(database: Database): void {
-  database.exec('UPDATE rules_version SET version = max(version + 1, unixepoch())');
+  database.exec("UPDATE rules_version SET version = max(version + 1, unixepoch('now', '+1 hour'))");
 }
 
 export function getRegionRules(database: Database, regionId: string): RegionRules {

@@ -113,12 +113,15 @@ describe('a backup that is taken while serving', () => {
   });
 
   test('replaces the later rules that a phone holds', async () => {
-    const server = await serverForTest();
-    server.maintainer.exec('UPDATE rules_version SET version = 1000');
+    const server = await serverForTest({ DATA_DIR: createEmptyDir() });
+    const dataDir = backUp(server);
+    server.maintainer.exec(`INSERT INTO route_overrides (layer_id, stream_id)
+      SELECT id, 'food' FROM regions WHERE country_code = 'CH'`);
+    const { version } = (await server.get('/rulesets/CH-ZH')).body;
 
-    const restored = await serverForTest({ DATA_DIR: backUp(server) });
+    const restored = await serverForTest({ DATA_DIR: dataDir });
 
-    expect((await restored.get('/rulesets/LT-13?since=2000')).status).toBe(200);
+    expect((await restored.get(`/rulesets/CH-ZH?since=${version}`)).status).toBe(200);
   });
 });
 
