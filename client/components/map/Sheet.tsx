@@ -6,10 +6,10 @@ import { GUTTER, MAX_PAGE_WIDTH, MIN_TARGET, RADIUS, type Theme } from '../../co
 import { themedStyles } from '../../hooks/useTheme.ts';
 import { FittedText } from '../base/FittedText.tsx';
 import { Footer } from '../base/Page.tsx';
-import { Caption } from '../base/Text.tsx';
 
 export const SHEET_MOTION_MS = 220;
 const GAP = 12;
+const HEADING_INSET = 2 * GUTTER + GAP + MIN_TARGET;
 
 export function sheetSurface({ colours, shadows }: Theme): ViewStyle {
   return {
@@ -48,15 +48,12 @@ export function SheetHeading({ title, caption, button }: HeadingProps): ReactNod
   return (
     <View style={styles.heading}>
       <View style={styles.words}>
-        <FittedText
-          role="heading"
-          variant="section"
-          inset={2 * GUTTER + GAP + MIN_TARGET}
-          numberOfLines={3}
-        >
+        <FittedText role="heading" variant="section" inset={HEADING_INSET} numberOfLines={3}>
           {title}
         </FittedText>
-        <Caption text={caption} />
+        <FittedText variant="note" colour="inkSoft" inset={HEADING_INSET}>
+          {caption}
+        </FittedText>
       </View>
       {button}
     </View>

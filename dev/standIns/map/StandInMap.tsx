@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '../../../client/components/base/IconButton.tsx';
 import { Text } from '../../../client/components/base/Text.tsx';
-import { RADIUS } from '../../../client/constants/theme.ts';
+import { RADIUS, TYPE } from '../../../client/constants/theme.ts';
 import type { MapViewport, MapViewProps } from '../../../client/device/types.ts';
 import { themedStyles } from '../../../client/hooks/useTheme.ts';
 import { clamp } from '../../../client/utils/mapGeometry.ts';
@@ -25,6 +25,12 @@ export function StandInMap({
   onViewportChange,
 }: MapViewProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  // Like the logo that it stands in for, the label does not grow with the text size.
+  const labelSize = {
+    fontSize: TYPE.caption.fontSize / fontScale,
+    lineHeight: TYPE.caption.lineHeight / fontScale,
+  };
   const [size, setSize] = useState({ x: 0, y: 0 });
   const [shown, setShown] = useState(viewport);
   useEffect(() => setShown(viewport), [viewport]);
@@ -65,7 +71,7 @@ export function StandInMap({
           );
         })}
         <View style={[styles.foot, { bottom: sheetHeight }]}>
-          <Text variant="caption" colour="inkSoft" style={styles.label}>
+          <Text variant="caption" colour="inkSoft" style={[styles.label, labelSize]}>
             Stand-in map: not real streets
           </Text>
           <IconButton icon="minus" label="Zoom out" onPress={() => zoomBy(-1)} />
