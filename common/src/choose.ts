@@ -8,7 +8,7 @@ import type { ItemRule, RuleSet } from './contracts/ruleSet.ts';
 import { MAX_ALTERNATIVES } from './limits.ts';
 
 /** From this chance of a battery, electrical or hazardous item, no harmless answer is sure. */
-const PLAUSIBLE_HARM = 0.1;
+const PLAUSIBLE_HARM = 0.05;
 const CONFIDENCE_WHEN_HARM_IS_PLAUSIBLE = 0.55;
 const LEAST_ALTERNATIVE_PROBABILITY = 0.01;
 
