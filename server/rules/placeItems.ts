@@ -43,7 +43,7 @@ function followRule(
     const other = destinations.get(streamId);
     return other && other.bin !== destination.bin ? { conditionId, ...other } : [];
   });
-  return { exceptions: [...byState, ...exceptionsByHome(destination.bin, region)], ...destination };
+  return { exceptions: [...byState, ...exceptionsByHome(destination, region)], ...destination };
 }
 
 /** The nearest layer wins, and within a layer an item's rule beats its kind's. */
@@ -61,8 +61,10 @@ function findDestination(stream: Stream, region: RegionRules): Destination | und
 }
 
 /** Some homes have another bin in this one's place. */
-function exceptionsByHome(bin: RegionBin, region: RegionRules): Exception[] {
+function exceptionsByHome({ bin, categoryId }: Destination, region: RegionRules): Exception[] {
   const other = region.bins.find(({ id }) => id === bin.unlessBinId);
   if (!other || !bin.unlessConditionId) return [];
-  return [{ conditionId: bin.unlessConditionId, categoryId: other.categoryId, bin: other }];
+  // Paper is still paper in a mixed recycling bin, but not in the general one.
+  const sortedAs = other.categoryId === 'recycling' ? categoryId : other.categoryId;
+  return [{ conditionId: bin.unlessConditionId, categoryId: sortedAs, bin: other }];
 }

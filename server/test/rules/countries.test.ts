@@ -42,7 +42,7 @@ test('a deposit answer says where a can with no mark goes', () => {
 
 test('Lithuanian paper says where it goes at a house', () => {
   expect(placeOf('LT-13', 'cardboard_box').exceptions).toMatchObject([
-    { when: 'Live in a house with its own bins?' },
+    { when: 'Live in a house with its own bins?', categoryId: 'paper' },
   ]);
 });
 
