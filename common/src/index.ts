@@ -22,5 +22,5 @@ export * from './ruleLookup.ts';
 export { createCatalogue } from './search/catalogue.ts';
 export * from './search/fold.ts';
 export * from './search/itemSearch.ts';
-export { createLexicon } from './search/lexicon.ts';
+export { createLexicon, type Lexicon } from './search/lexicon.ts';
 export * from './search/matchText.ts';

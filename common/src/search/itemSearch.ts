@@ -17,9 +17,11 @@ type Entry = { rule: ItemRule; name: string; terms: string };
 /** Indexing takes far longer than a search, so do it once for a rule set. */
 export function createItemSearch(ruleSet: RuleSet): ItemSearch {
   const { itemRules, kinds, language } = ruleSet;
+  const lexicon = createLexicon(itemRules, language);
   const index = {
     catalogue: createCatalogue(itemRules, kinds),
-    lexicons: [createLexicon(itemRules, language)],
+    languages: [language],
+    lexiconOf: () => lexicon,
   };
   const commonestFirst = [...itemRules].sort(
     (a, b) => a.rank - b.rank || a.name.length - b.name.length,

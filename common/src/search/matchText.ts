@@ -9,7 +9,11 @@ import { CERTAINTY, FIT_EXPONENT, LANGUAGE_WEIGHT, LEAST_FIT } from './weights.t
 /** Among so many terms, a shorter word resembles some foreign one by chance. */
 const SHORTEST_SURELY_FOREIGN = 6;
 
-export type TextIndex = { catalogue: Catalogue; lexicons: Lexicon[] };
+export type TextIndex = {
+  catalogue: Catalogue;
+  languages: readonly Language[];
+  lexiconOf: (language: Language) => Lexicon;
+};
 
 export type ReaderLanguages = { language: Language; regionLanguage: Language | null };
 
@@ -21,24 +25,22 @@ type Vote = { guesses: Guess[]; weight: number; certainty: number };
  */
 export function matchText(
   description: string,
-  { catalogue, lexicons }: TextIndex,
+  { catalogue, languages, lexiconOf }: TextIndex,
   reader: ReaderLanguages,
 ): ItemProbabilities {
   const text = description.trim();
-  const own = lexicons.find(({ language }) => language === reader.language);
-  if (!own) throw new Error(`The index has no terms in "${reader.language}".`);
-
-  const foreign = lexicons.filter((lexicon) => lexicon !== own);
-  const isLocal = ({ language }: Lexicon): boolean => language === reader.regionLanguage;
-  const readForeign = (lexicon: Lexicon): Reading =>
-    readDescription(text, borrowGrammar(lexicon, own), catalogue);
+  const own = lexiconOf(reader.language);
+  const foreign = languages.filter((language) => language !== reader.language);
+  const isLocal = (language: Language): boolean => language === reader.regionLanguage;
+  const readForeign = (language: Language): Reading =>
+    readDescription(text, borrowGrammar(lexiconOf(language), own), catalogue);
 
   const inOwn = [readDescription(text, own, catalogue)];
   const inLocal = foreign.filter(isLocal).map(readForeign);
   const isUnderstood = [...inOwn, ...inLocal].some(({ fit }) => fit === 1);
   const inOthers = isUnderstood
     ? []
-    : foreign.filter((lexicon) => !isLocal(lexicon)).map(readForeign);
+    : foreign.filter((language) => !isLocal(language)).map(readForeign);
 
   const makesSense = ({ fit }: Reading): boolean => fit >= LEAST_FIT.preferred;
   const isLong = text.length >= SHORTEST_SURELY_FOREIGN;

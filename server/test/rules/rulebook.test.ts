@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@binocle/common';
 import { expect, test } from 'vitest';
 import { openBundledDatabase } from '../../database/open.ts';
 import { watchRulebook } from '../../rules/rulebook.ts';
@@ -8,11 +9,10 @@ const recipes = readRecipes('maintainer.md');
 function languagesIndexedAgainAfter(heading) {
   const database = openBundledDatabase();
   const currentRulebook = watchRulebook(database);
-  const before = currentRulebook().textIndex.lexicons;
+  const lexiconOf = (language) => currentRulebook().textIndex.lexiconOf(language);
+  const before = LANGUAGES.map(lexiconOf);
   database.exec(recipes.get(heading));
-  return currentRulebook()
-    .textIndex.lexicons.filter((lexicon) => !before.includes(lexicon))
-    .map(({ language }) => language);
+  return LANGUAGES.filter((language) => !before.includes(lexiconOf(language)));
 }
 
 test('an edit of a rule indexes no terms again', () => {
