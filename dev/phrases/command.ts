@@ -1,11 +1,11 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { captionsOf, readPhrases } from '../../server/identification/photo/phrases.ts';
+import { captionOf, readPhrases } from '../../server/identification/photo/phrases.ts';
 import {
   decodeVectors,
   encodeVectors,
   VECTORS_FILE,
 } from '../../server/identification/photo/phraseVectors.ts';
-import { meanDirection, type Vector } from '../../server/identification/photo/vectors.ts';
+import type { Vector } from '../../server/identification/photo/vectors.ts';
 import { createProgressBar } from '../../server/identification/photo/weights/progressBar.ts';
 import { readSettings } from '../../server/settings.ts';
 import { obtainTextFiles } from './textFiles.ts';
@@ -24,7 +24,7 @@ let embedder: EmbedCaption | undefined;
 
 async function embed(phrase: string): Promise<Vector> {
   embedder ??= await loadEmbedder();
-  return meanDirection(await Promise.all(captionsOf(phrase).map(embedder)));
+  return embedder(captionOf(phrase));
 }
 
 const phrases = Object.values(readPhrases()).flat();

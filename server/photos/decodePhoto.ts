@@ -1,8 +1,8 @@
 import { PHOTO_MAX_PIXELS } from '@binocle/common';
 import sharp from 'sharp';
+import { PHOTO_SIZE_PX } from '../identification/photo/network/visionNetwork.ts';
 import { ApiError } from '../utils/ApiError.ts';
 
-const SIZE_PX = 224;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
 /** An upright square of RGB pixels, which is all that the server keeps of an upload. */
@@ -33,10 +33,10 @@ export async function decodePhoto(upload: Buffer): Promise<Photo> {
 
   const pixels = await image
     .flatten({ background: 'white' })
-    .resize(SIZE_PX, SIZE_PX, { fit: 'fill' })
+    .resize(PHOTO_SIZE_PX, PHOTO_SIZE_PX, { fit: 'fill' })
     .toColourspace('srgb')
     .raw()
     .toBuffer()
     .catch(refuseUnreadable);
-  return { pixels, sizePx: SIZE_PX };
+  return { pixels, sizePx: PHOTO_SIZE_PX };
 }

@@ -82,21 +82,47 @@ none:
   - a screenshot
   - a cartoon
   - a logo
+  - people skiing on a mountain
+  - people on a stage
+  - a person posing outdoors
+  - a person riding a bicycle
+  - a person wearing glasses
+  - a person wearing a hat
+  - a person sitting on a sofa
+  - a pet lying on a bed
+  - a fountain
+  - a field of flowers
+  - a tree in autumn
+  - the interior of a hallway
+  - a dog or cat lying on a blanket
 
 # printed_paper
 newspaper: [a newspaper, a stack of old newspapers, a crumpled newspaper page]
-magazine: [a magazine, a pile of glossy magazines, a torn magazine page]
+magazine:
+  - a magazine
+  - a pile of glossy magazines
+  - a torn magazine page
+  - the front cover of a magazine
+  - a crumpled glossy magazine page
 leaflet:
   - an advertising leaflet
   - a supermarket flyer with special offers
   - a crumpled paper brochure
+  - a grocery advert from a newspaper
 catalogue: [a mail order catalogue, a telephone directory]
 office_paper:
   - sheets of white office paper
   - a stack of printed paper documents
   - a sheet of lined paper with handwriting
+  - a creased sheet of white paper
 letter: [a printed letter on paper, a paper bill or form]
-crumpled_paper: [a crumpled ball of paper, a crumpled sheet of paper, torn scraps of paper]
+crumpled_paper:
+  - a crumpled ball of paper
+  - a crumpled sheet of paper
+  - torn scraps of paper
+  - a crumpled piece of printed paper
+  - a dirty scrap of waste paper
+  - a twisted strip of white paper
 shredded_paper: [shredded paper]
 paperback: [a paperback book]
 notebook: [a spiral paper notebook]
@@ -124,7 +150,7 @@ wrapping_paper: [torn gift wrapping paper, rolls of wrapping paper]
 tissue_paper: [coloured tissue wrapping paper]
 
 # receipt
-receipt: [a till receipt, a crumpled shop receipt]
+receipt: [a till receipt, a crumpled shop receipt, a hand holding a receipt]
 ticket: [a paper ticket]
 
 # coated_paper
@@ -138,8 +164,8 @@ foil_gift_wrap: [shiny metallic gift wrap]
 playing_cards: [playing cards]
 
 # kitchen_paper
-kitchen_roll: [a roll of paper towels, a used sheet of kitchen roll]
-paper_napkin: [paper napkins]
+kitchen_roll: [a roll of paper towels, a used sheet of kitchen roll, a crumpled paper towel]
+paper_napkin: [paper napkins, a crumpled used paper napkin]
 paper_hand_towel: [folded paper hand towels]
 
 # cardboard_packaging
@@ -148,22 +174,32 @@ cardboard_box:
   - a flattened cardboard box
   - a pile of cardboard boxes
   - a cardboard parcel with a shipping label
+  - a crushed cardboard box
 cardboard_packaging:
   - cardboard packaging
   - a flattened printed cardboard package
   - a torn piece of printed cardboard
   - a cardboard multipack box for drinks
+  - a flattened paperboard box with open flaps
+  - an empty squashed cardboard food box
+  - a torn-open thin cardboard box
+  - a flattened cardboard beer case
+  - an empty cardboard tissue box
 corrugated_cardboard: [a piece of brown corrugated cardboard, a torn piece of cardboard]
-cereal_box: [a cereal box]
-food_box: ["a cardboard box of biscuits, pasta or tea"]
-frozen_food_box: [a frozen pizza box]
-egg_box: [a cardboard egg carton, an empty pulp egg tray, a closed egg box with a label]
+cereal_box: [a cereal box, an empty flattened cereal box]
+food_box:
+  - a cardboard box of biscuits, pasta or tea
+  - an empty cardboard box of snack bars or crackers
+  - an empty cardboard tea box
+  - a cardboard box with a nutrition label
+frozen_food_box: [a frozen pizza box, an empty cardboard box of ice creams]
+egg_box: [a cardboard egg carton, an empty pulp egg tray, a closed paper pulp egg box with a label]
 toilet_roll_tube: [an empty cardboard toilet roll tube]
 shoe_box: [a shoe box]
-product_box: [a small cardboard product box]
+product_box: [a small cardboard product box, a hand holding a small cardboard box]
 washing_powder_box: [a cardboard box of washing powder]
-chocolate_box: [an empty chocolate box]
-paper_bag: [a brown paper bag, a crumpled paper bag]
+chocolate_box: [an empty chocolate box, a cardboard box of assorted chocolates]
+paper_bag: [a brown paper bag, a crumpled paper bag, a white paper bag]
 flour_bag: [a paper bag of flour or sugar]
 packing_paper: [crumpled brown packing paper]
 gift_bag: [a paper gift bag]
@@ -172,8 +208,9 @@ cardboard_tray: [a cardboard tray]
 clothing_tag: [a cardboard clothing tag]
 cigarette_packet: [a cigarette packet]
 wine_box: [a bag-in-box wine with a tap]
+moving_box: [a large moving box]
 medicine_box: [an empty flattened medicine box]
-moulded_pulp: [a moulded paper pulp packaging insert, a pulp cup carrier]
+moulded_pulp: [a moulded paper pulp packaging insert, a pulp cup carrier, a moulded pulp fruit tray]
 paper_sack: [a large paper sack]
 advent_calendar: [a chocolate advent calendar]
 postal_tube: [a long cardboard tube]
@@ -185,15 +222,23 @@ card_folder: [a cardboard document folder]
 beer_mat: [a beer mat]
 
 # pizza_box
-pizza_box: [a takeaway pizza box, an open empty pizza box]
+pizza_box:
+  - a takeaway pizza box
+  - an open empty pizza box
+  - a closed flat cardboard pizza box with a printed lid
 
 # greasy_cardboard
 greasy_pizza_box: [an empty pizza box with grease stains and crumbs]
 burger_box: [a greasy fast food burger box]
 chip_paper: [a greasy burger wrapper]
+popcorn_bag: [a microwave popcorn bag]
 
 # paper_cup
-paper_cup: [a paper cup, a takeaway coffee cup, a crushed paper coffee cup]
+paper_cup:
+  - a paper cup
+  - a takeaway coffee cup
+  - a crushed paper coffee cup
+  - a hand holding a paper cup
 paper_tub: [a paper ice cream tub]
 noodle_box: [a takeaway noodle box]
 
@@ -208,20 +253,27 @@ milk_carton:
   - a gable-top carton of milk with a screw cap
   - a hand holding a carton of milk
   - a carton of Milch, mjölk, mælk or pienas
+  - a small carton of flavoured milk
+  - a rinsed and folded one litre milk carton
 juice_carton:
   - a juice carton
   - a small juice box with a straw
   - a hand holding a carton of fruit juice
-drink_carton: [a Tetra Pak drink carton, a flattened Tetra Pak carton]
-plant_milk_carton: [a carton of oat milk, a carton of soy milk or almond milk]
-yoghurt_carton: [a one litre carton of yoghurt]
+  - a one litre carton of orange or apple juice
+drink_carton: [a Tetra Pak drink carton, an empty Tetra Pak carton with a plastic spout]
+plant_milk_carton:
+  - a carton of oat milk
+  - a carton of soy milk or almond milk
+  - a carton of Oatly or Alpro
+yoghurt_carton: [a one litre carton of yoghurt, "a gable-top carton of yoghurt, kefir or filmjölk"]
 food_carton: [a Tetra Pak carton of chopped tomatoes or soup]
 
 # composite_packaging
 crisp_tube: [a Pringles tube]
 padded_envelope: [a padded bubble envelope]
-butter_wrapper: [an empty butter wrapper]
+butter_wrapper: [greasy butter foil]
 lined_paper_bag: [a paper bakery bag with a plastic window]
+card_blister: [an empty plastic blister on a hanging card]
 soup_sachet: [a sachet of instant soup or spice mix]
 
 # plastic_drink_bottle
@@ -231,9 +283,11 @@ plastic_drink_bottle:
   - an empty clear PET bottle with a label
   - a dirty squashed plastic drink bottle
   - a brown or green plastic PET bottle
+  - an empty plastic bottle with no cap
+  - a hand holding a plastic bottle
 plastic_water_bottle: [a plastic water bottle]
 soft_drink_bottle: [a plastic soda bottle]
-plastic_juice_bottle: [a plastic juice bottle]
+plastic_juice_bottle: [an empty plastic juice bottle]
 
 # plastic_milk_bottle
 plastic_milk_bottle: [a plastic milk bottle, a crushed plastic milk jug]
@@ -244,28 +298,32 @@ shampoo_bottle: [a plastic shampoo bottle, a bottle of shower gel]
 detergent_bottle: [a plastic laundry detergent bottle, a bottle of fabric softener]
 washing_up_bottle: [a bottle of washing-up liquid]
 cleaner_bottle: [a plastic bottle of cleaning product]
-spray_bottle: [a plastic trigger spray bottle]
-soap_bottle: [a plastic pump bottle of hand soap or lotion]
+spray_bottle: [a plastic trigger spray bottle, a plastic pump spray bottle]
+soap_bottle: [a plastic pump bottle of hand soap or lotion, a plastic bottle of hair care product]
 plastic_ketchup_bottle: [a plastic squeeze bottle of ketchup or mayonnaise]
 plastic_oil_bottle: [a plastic cooking oil bottle]
-pill_bottle: [an empty plastic pill bottle]
+pill_bottle: [an empty plastic pill bottle, an empty white plastic vitamin bottle]
 plastic_canister: [a plastic jerrycan]
 mouthwash_bottle: [a mouthwash bottle]
 water_cooler_bottle: [a five litre plastic water bottle]
 
 # plastic_tub
-yoghurt_pot: [a plastic yoghurt pot, an empty yoghurt cup]
+yoghurt_pot: [a plastic yoghurt pot, an empty yoghurt cup, a hand holding a yoghurt pot]
 margarine_tub: [a plastic margarine tub]
 ice_cream_tub: [a plastic ice cream tub]
 plastic_food_container:
   - a plastic food container
   - a clear plastic takeaway container
   - a crushed clear plastic container
-plastic_tray: [an empty plastic food tray]
+  - an empty round plastic deli tub
+plastic_tray: [an empty plastic food tray, a dirty plastic food tray]
 meat_tray: [a plastic supermarket meat tray]
 fruit_punnet: [an empty clear plastic fruit punnet]
 plastic_cup: [a disposable plastic cup, a crushed clear plastic cup, coloured plastic cups]
-plastic_cup_lid: [a plastic coffee cup lid, a clear plastic lid for a drink cup]
+plastic_cup_lid:
+  - a plastic coffee cup lid
+  - a clear plastic lid for a drink cup
+  - a round clear plastic container lid
 plastic_bottle_cap: [plastic bottle caps, a round plastic lid]
 moulded_plastic_pack: [clear moulded plastic clamshell packaging]
 plastic_food_bucket: [a small plastic food bucket with a lid]
@@ -274,14 +332,15 @@ portion_pot: [a small plastic sauce pot]
 snus_can: [a can of snus]
 plastic_packaging: [a piece of discarded plastic packaging]
 ready_meal_tray: [a black plastic ready meal tray]
-plastic_egg_box: [a clear plastic egg box]
-plastic_jar: [a plastic jar]
+plastic_egg_box: [a clear plastic egg box, a transparent plastic egg carton]
+plastic_jar: [a plastic jar, a dirty plastic jar with a label]
 cream_pot: [a plastic pot of sour cream or quark]
 
 # plastic_tube
 toothpaste_tube: [a tube of toothpaste]
 cream_tube: [a plastic tube of hand cream]
 roll_on_deodorant: [a roll-on deodorant]
+makeup_packaging: [an empty powder compact]
 pump_dispenser: [a loose plastic pump head]
 floss_dispenser: [a dental floss dispenser]
 
@@ -302,9 +361,12 @@ freezer_bag: [a ziplock bag]
 bin_liner: [a roll of bin liners, a black plastic rubbish bag]
 
 # laminated_wrapper
-crisp_packet: [a packet of crisps, an empty crumpled crisp packet]
-sweet_wrapper: [sweet wrappers, a chocolate bar wrapper]
-biscuit_wrapper: [a plastic snack wrapper, a packet of instant noodles]
+crisp_packet: [a packet of crisps, a hand holding a bag of crisps, an opened bag of potato chips]
+sweet_wrapper: [sweet wrappers, a chocolate bar wrapper, an empty granola bar wrapper]
+biscuit_wrapper:
+  - a plastic packet of biscuits
+  - a shiny plastic snack bag
+  - a packet of instant noodles
 coffee_bag: [a foil bag of coffee]
 pet_food_pouch: [a cat food pouch]
 food_pouch: [a squeezable food pouch with a spout]
@@ -315,7 +377,10 @@ refill_pouch: [a plastic detergent refill pouch]
 # foam_packaging
 polystyrene_block: [white polystyrene packaging blocks]
 packing_peanuts: [foam packing peanuts]
-foam_food_container: [a styrofoam takeaway food container, a polystyrene foam tray]
+foam_food_container:
+  - a styrofoam takeaway food container
+  - a polystyrene foam tray
+  - a white foam clamshell box
 foam_cup: [a white styrofoam cup]
 foam_packaging: [a sheet of packing foam]
 
@@ -328,14 +393,14 @@ plastic_straw: [plastic drinking straws]
 plastic_plate: [a disposable plastic plate]
 
 # compostable_plastic
-compostable_bag: [a green compostable food caddy liner]
+compostable_bag: [a roll of compostable caddy liners]
 
 # coffee_capsule
-coffee_capsule: [plastic coffee pods]
+coffee_capsule: [plastic coffee pods, a used plastic coffee capsule]
 aluminium_capsule: [Nespresso coffee capsules]
 
 # small_plastic_object
-toothbrush: [a plastic toothbrush]
+toothbrush: [a plastic toothbrush, a used manual toothbrush]
 plastic_toy: [a plastic toy]
 building_bricks: [Lego bricks]
 doll: [a plastic doll]
@@ -406,18 +471,28 @@ floppy_disk: [a floppy disk]
 photo_film: [a roll of photographic film]
 
 # drink_can
-drink_can: [an aluminium drink can, a can of soda, a pile of empty drink cans]
+drink_can:
+  - an aluminium drink can
+  - a can of soda
+  - a pile of empty drink cans
+  - a hand holding a drink can
 beer_can: [a beer can]
 energy_drink_can: [an energy drink can]
-crushed_can: [a crushed aluminium drink can, a dirty flattened metal can]
+crushed_can:
+  - a crushed aluminium drink can
+  - a dirty flattened metal can
+  - a squashed soda can
+  - a crumpled beer can
 
 # food_tin
 food_tin:
   - a tin can of food
   - an empty open tin can
-  - a dented rusty steel can
+  - a dented steel food can
   - a tin of beans, soup or tomatoes
-fish_tin: [a tin of tuna or sardines]
+  - the bottom of a tin can
+  - a hand holding a tin can
+fish_tin: [a tin of tuna or sardines, an empty sardine tin]
 pet_food_tin: [a tin of pet food]
 biscuit_tin: [a metal biscuit tin]
 jar_lid: [a metal jar lid, the cut-off lid of a tin can]
@@ -429,7 +504,11 @@ coffee_tin: [a tin of baby formula or coffee]
 mini_keg: [a mini beer keg]
 
 # aluminium_foil
-aluminium_foil: [aluminium foil, a crumpled piece of aluminium foil, a roll of kitchen foil]
+aluminium_foil:
+  - aluminium foil
+  - a crumpled piece of aluminium foil
+  - a roll of kitchen foil
+  - a ball of tin foil
 foil_tray: [an aluminium foil tray, a crushed dirty foil tray]
 foil_lid: [a foil yoghurt lid]
 tea_light_cup: [empty aluminium tea light cups]
@@ -439,7 +518,7 @@ whipped_cream_can: [a spray can of whipped cream]
 empty_cream_charger: [small steel cream chargers]
 
 # empty_paint_tin
-empty_paint_tin: [an empty paint tin with dried paint inside]
+empty_paint_tin: [an empty paint can]
 
 # small_metal_object
 screw: [metal screws, metal nails, nuts and bolts]
@@ -502,7 +581,7 @@ penknife: [a penknife]
 # large_metal_object
 bicycle: [an old bicycle]
 kick_scooter: [a kick scooter]
-radiator: [a central heating radiator]
+radiator: [a central heating radiator, an old cast iron radiator]
 barbecue: [a charcoal barbecue grill]
 ladder: [a step ladder]
 wheelbarrow: [a wheelbarrow]
@@ -519,10 +598,12 @@ wood_stove: [a cast iron wood stove]
 petrol_mower: [a petrol lawn mower]
 metal_drum: [a steel oil drum]
 pet_cage: [an empty wire pet cage]
+scrap_vehicle: [a wrecked car in a scrapyard]
 scrap_metal: [a heap of large scrap metal]
 bicycle_part: [a loose bicycle wheel]
 wheel_rim: [an alloy wheel rim]
 exhaust_pipe: [a removed exhaust pipe]
+engine: [a removed car engine]
 curtain_rail: [a curtain rail]
 sheet_metal: [corrugated metal sheets]
 metal_bucket: [a metal bucket]
@@ -535,36 +616,49 @@ glass_jar:
   - an empty glass jar with a lid
   - a dirty glass jar with a label
   - a glass jar of pasta sauce or pickles
+  - a hand holding a glass jar
 baby_food_jar: [a small glass jar of baby food or spice]
 glass_cosmetic_jar: [a glass cosmetic cream jar, a glass dropper bottle of serum]
 perfume_bottle: [a glass perfume bottle]
 jam_jar: [a jar of jam or honey]
 
 # glass_bottle
-glass_bottle: [a glass bottle, an empty clear glass bottle, a dirty glass bottle lying on its side]
+glass_bottle:
+  - a glass bottle
+  - an empty clear glass bottle
+  - an empty green or brown glass bottle
+  - an empty glass bottle with a label
+  - a hand holding a glass bottle
 glass_oil_bottle: [a glass bottle of olive oil or vinegar]
 glass_ketchup_bottle: [a glass sauce bottle]
-glass_juice_bottle: [a glass juice or milk bottle]
+glass_juice_bottle: [a glass bottle of juice, a glass milk bottle]
 glass_medicine_bottle: [a small empty brown glass bottle]
 broken_bottle:
   - a broken glass bottle
   - a shard of green or brown bottle glass
   - the broken neck of a glass bottle
   - a broken glass jar
+  - a curved fragment of a clear glass bottle
+  - the broken base of a glass bottle
+  - a piece of smashed glass bottle held together by its label
 
 # wine_bottle
 wine_bottle: [a wine bottle]
 sparkling_wine_bottle: [a champagne bottle]
-spirit_bottle: [a glass bottle of vodka or whisky]
+spirit_bottle: [a glass bottle of vodka or whisky, a frosted glass liquor bottle]
 
 # beer_bottle
 beer_bottle: [a glass beer bottle]
-glass_soft_drink_bottle: [a glass soda bottle]
+glass_soft_drink_bottle: [a glass soda bottle, a green glass mineral water bottle]
 
 # drinking_glass
 drinking_glass: [an empty drinking glass]
 wine_glass: [a wine glass]
-broken_glass: [shards of broken clear glass, a broken drinking glass]
+broken_glass:
+  - shards of broken clear glass
+  - a broken drinking glass
+  - a single shard of glass
+  - a sharp piece of thick broken glass
 crystal_glass: [a cut crystal decanter]
 glass_vase: [an empty glass vase]
 glass_ornament: [a glass figurine]
@@ -577,15 +671,17 @@ optical_lens: [a magnifying glass]
 glass_oven_dish: [a glass baking dish]
 glass_lid: [a glass saucepan lid]
 glass_coffee_jug: [a glass coffee jug]
+laboratory_glass: [laboratory beakers and test tubes]
 
 # flat_glass
 mirror: [a framed mirror, a broken mirror]
 window_glass: [a large pane of window glass]
+windscreen: [a removed cracked windscreen]
 
 # ceramics
-mug: [a ceramic mug, a porcelain cup and saucer]
+mug: [a ceramic mug, a porcelain cup and saucer, a coffee mug with a handle]
 plate: [an empty ceramic plate, an empty ceramic bowl]
-broken_crockery: [a broken ceramic plate or mug]
+broken_crockery: [shards of smashed crockery]
 teapot: [a teapot]
 ceramic_oven_dish: [an empty ceramic casserole dish]
 clay_pot: [an empty terracotta flower pot]
@@ -598,7 +694,10 @@ banana: [a banana]
 apple: [an apple, an apple core]
 orange: [an orange fruit, orange peel]
 lemon: [a lemon or lime]
-vegetable_peelings: [vegetable peelings, a scrap of raw vegetable]
+vegetable_peelings:
+  - vegetable peelings
+  - a scrap of raw vegetable
+  - a pile of salad and vegetable scraps
 fruit: [a piece of rotten fruit, a piece of fruit peel]
 berries: [strawberries or other berries]
 stone_fruit: [a peach or plum]
@@ -631,33 +730,44 @@ fresh_herbs: [a bunch of parsley]
 bread: [a loaf of bread, a slice of stale bread]
 bread_roll: [a bread roll, a bagel]
 cake: [a piece of cake or pastry]
-biscuit: [biscuits]
+biscuit: [biscuits, a single biscuit or cookie]
 cereal: [a bowl of breakfast cereal]
 flour: [a heap of flour]
 dough: [raw dough]
 sweets: [unwrapped sweets or chocolate]
 nuts: [nuts]
+spices: [heaps of ground spices]
 dry_pet_food: [dry pet food kibble]
 crisps: [loose crisps or popcorn]
 
 # cooked_food
-food_scraps: [food scraps, a heap of food waste for compost, kitchen scraps in a food waste bin]
-leftovers: [leftover food on a plate, a cooked meal]
+food_scraps:
+  - food scraps
+  - a heap of food waste for compost
+  - kitchen scraps in a food waste bin
+  - a piece of rotten food
+  - a small scrap of leftover food
+  - a green compostable bag full of food waste
+leftovers: [leftover food on a plate, a cooked meal, a dirty plate with half-eaten rice and food]
 pasta: [cooked pasta or noodles]
 pizza: [a pizza, pizza crusts]
 sandwich: [a sandwich or burger]
 chips: [french fries]
 cheese: [a piece of cheese]
+yoghurt: [a bowl of yoghurt]
 egg: [eggs]
 soup: [a bowl of soup]
+wet_pet_food: [a bowl of wet cat food]
 rice: [cooked rice]
 porridge: [a bowl of porridge]
 pancake: [pancakes]
+ice_cream: [a melting ice cream]
+pickles: [pickled gherkins on a plate]
 
 # meat_fish
 meat: [a piece of meat]
 sausage: [sausages]
-chicken_bones: [chicken bones]
+chicken_bones: [chicken bones, a gnawed chicken drumstick bone]
 fish: [fish skin and bones, a raw fish fillet]
 prawn_shells: [prawn shells]
 chicken: [a piece of cooked chicken]
@@ -671,7 +781,7 @@ coconut_shell: [a coconut shell]
 eggshell: [broken eggshells, crushed eggshells]
 
 # coffee_tea
-coffee_grounds: [used coffee grounds, a heap of ground coffee]
+coffee_grounds: [used coffee grounds, a heap of ground coffee, used espresso coffee pucks]
 coffee_filter: [a used paper coffee filter]
 tea_bag: [a tea bag, used tea bags]
 tea_leaves: [loose tea leaves]
@@ -685,26 +795,37 @@ frying_oil: [used frying oil]
 # cut_flowers
 cut_flowers: [a bouquet of cut flowers, a wilted bouquet in a vase]
 house_plant: [a dying house plant in a pot]
+dried_flowers: [a bouquet of dried flowers]
 
 # soft_garden_waste
 garden_waste: [a pile of garden waste, a clump of dry plant debris]
 grass_clippings: [a heap of grass clippings, a clump of dry grass]
-leaves: [a pile of dead leaves, a dry fallen leaf, green leaves from a tree]
+leaves: [a pile of dead leaves, a dry fallen leaf, green leaves from a tree, a long dry brown leaf]
 weeds: [pulled-up weeds with roots]
-hedge_trimmings: [hedge trimmings, a cut sprig with green leaves, a cut palm or fern frond]
-twigs: [dry twigs and sticks, a twig with withered leaves]
-garden_plant: [an uprooted garden plant, a fallen flower from a garden shrub]
+hedge_trimmings:
+  - hedge trimmings
+  - a cut sprig with green leaves
+  - a cut palm or fern frond
+  - a dead dry palm frond
+twigs: [dry twigs and sticks, a twig with withered leaves, a dry wooden stick from a tree]
+garden_plant:
+  - an uprooted garden plant
+  - a fallen flower from a garden shrub
+  - a cut leaf of a succulent or yucca plant
+  - a dry plant stem
 windfall: [rotten windfall apples on the grass]
 moss: [a clump of moss]
 pine_cone: [pine cones and pine needles, dry seed pods]
-bark: [a piece of tree bark, wood chip mulch]
+bark: [a piece of tree bark, wood chip mulch, a strip of dry peeled tree bark]
 hay: [a handful of straw]
 flower_bulbs: [flower bulbs]
+vegetable_plants: [pulled-up tomato plants]
 ivy: [cut ivy vines]
 
 # woody_garden_waste
 branches: [a pile of cut tree branches]
 christmas_tree: [a discarded Christmas tree]
+shrub: [a dug-up shrub with its root ball]
 tree_stump: [a dug-up tree stump]
 firewood: [logs of firewood]
 
@@ -712,21 +833,29 @@ firewood: [logs of firewood]
 japanese_knotweed: [Japanese knotweed]
 giant_hogweed: [giant hogweed]
 himalayan_balsam: [Himalayan balsam]
+lupin: [cut lupin flower spikes]
 
 # soil
 soil: [a heap of soil with a spade]
 potting_compost: [a bag of potting compost]
 turf: [rolls of turf]
 sand: [a heap of builder's sand or gravel]
+clay_pebbles: [expanded clay pebbles]
 
 # nappy
-nappy: [a disposable nappy, a used rolled-up diaper]
+nappy:
+  - a disposable nappy
+  - a used rolled-up diaper
+  - a baby diaper with a cartoon print
+  - a stack of folded disposable diapers
+  - an open white diaper with tabs
 incontinence_pad: [an adult incontinence pad]
+changing_pad: [a disposable puppy pad]
 
 # hygiene_product
 tissue: [a used paper tissue, paper facial tissues]
 toilet_paper: [a roll of toilet paper]
-wet_wipe: [wet wipes]
+wet_wipe: [wet wipes, a packet of baby wipes]
 sanitary_pad: [a sanitary pad]
 tampon: [a tampon]
 cotton_bud: [cotton buds]
@@ -742,6 +871,7 @@ razor_blade: [a razor blade]
 condom: [a condom]
 contact_lens: [contact lenses]
 home_test: [a covid rapid test cassette]
+medical_tubing: [a catheter or stoma bag]
 earplug: [foam earplugs]
 bandage: [a gauze bandage]
 pregnancy_test: [a pregnancy test]
@@ -756,6 +886,7 @@ soap: [a bar of soap]
 # pet_waste
 cat_litter: [used cat litter]
 dog_poo: [a knotted dog poo bag]
+cage_bedding: [used wood shavings from a pet cage]
 
 # ash
 ash: [cold fireplace ash]
@@ -763,13 +894,14 @@ charcoal: [charcoal briquettes]
 
 # sweepings
 dust: [swept-up dust and fluff]
-vacuum_bag: [a vacuum cleaner dust bag]
+vacuum_bag: [a vacuum cleaner bag with a cardboard collar]
 hair: [a clump of cut hair]
 cigarette_end: [cigarette butts]
 snus: [nicotine pouches]
 chewing_gum: [chewed chewing gum]
 dryer_lint: [dryer lint]
 feathers: [loose feathers]
+tobacco: [a cigar]
 
 # wax
 candle: [a wax candle]
@@ -778,7 +910,11 @@ grave_candle: [a grave candle]
 crayon: [wax crayons]
 
 # rubber_object
-rubber_gloves: [rubber gloves, disposable nitrile gloves, a discarded latex glove]
+rubber_gloves:
+  - rubber gloves
+  - disposable nitrile gloves
+  - a discarded latex glove
+  - clear disposable plastic gloves
 balloon: [deflated balloons]
 rubber_band: [rubber bands]
 inner_tube: [a bicycle inner tube]
@@ -819,6 +955,7 @@ felt_tip: [felt tip marker pens]
 sticky_tape: [a roll of sticky tape]
 glue_stick: [a glue stick]
 sponge: [a kitchen sponge]
+cleaning_cloth: [a cellulose sponge cloth]
 dish_brush: [a dish brush]
 mop: [a mop]
 hairbrush: [a hairbrush]
@@ -840,7 +977,9 @@ modelling_clay: [modelling clay]
 ribbon: [gift ribbon]
 string: [a ball of string or rope]
 christmas_decoration: [Christmas baubles]
+artificial_flowers: [plastic artificial flowers]
 wreath: [a Christmas wreath]
+button: [sewing buttons]
 water_filter: [a water filter cartridge]
 air_filter: [a pleated air filter]
 silica_gel: [silica gel sachets]
@@ -853,11 +992,14 @@ fishing_tackle: [fishing lures]
 pet_accessory: [a dog lead and collar]
 mousetrap: [a mousetrap]
 dentures: [dentures]
+wig: [a wig on a stand]
 tape_measure: [a tape measure]
+grinding_disc: [a grinding disc]
 doormat: [a doormat]
 lampshade: [a loose fabric lampshade]
 other_foam: [a piece of upholstery foam]
 correction_tape: [a correction tape dispenser]
+ink_pad: [a rubber stamp and ink pad]
 chalk: [sticks of chalk]
 toilet_brush: [a toilet brush]
 broom: [a broom]
@@ -865,6 +1007,8 @@ makeup_brush: [makeup brushes]
 nail_file: [a nail file]
 lint_roller: [a lint roller]
 shoelace: [shoe insoles]
+mouse_mat: [a bare mouse pad]
+screen_protector: [a loose screen protector]
 passport: [a passport]
 safety_glasses: [safety goggles]
 golf_ball: [a golf ball]
@@ -873,30 +1017,36 @@ bicycle_pump: [a bicycle pump]
 shower_head: [a loose shower head]
 tinsel: [tinsel]
 party_decoration: [party hats and streamers]
+cool_bag: [an insulated cool bag]
 binoculars: [binoculars]
 smoking_pipe: [a smoking pipe]
+canvas_picture: [a painting on a stretched canvas]
 trophy: [a trophy]
 first_aid_kit: [a first aid kit]
+bird_feeder: [an empty bird feeder]
 
 # clothing
-clothes: [a pile of clothes, a crumpled piece of clothing]
-t_shirt: [a t-shirt, a t-shirt laid flat]
+clothes: [a pile of clothes, a discarded garment]
+t_shirt: [a t-shirt, a t-shirt laid flat, a crumpled t-shirt]
 long_sleeved_top: [a long-sleeved top laid flat]
-shirt: [a button-up shirt or blouse]
+shirt: [a button-up shirt or blouse, a shirt laid flat]
 jumper: [a knitted jumper]
 trousers: [a pair of trousers, leggings or sweatpants laid flat]
 jeans: [a pair of jeans]
-shorts: [a pair of shorts]
+shorts: [a pair of shorts, denim shorts laid flat]
 dress: [a dress laid flat, a dress on a hanger]
-skirt: [a skirt laid flat]
-jacket: [a jacket, a winter jacket laid flat]
+skirt: [a skirt laid flat, a skirt on a hanger]
+jacket: [a jacket, a winter jacket laid flat, a blazer on a hanger]
 suit: [a suit on a hanger]
+sportswear: [a football jersey laid flat]
 baby_clothes: [a baby bodysuit]
+pyjamas: [pyjamas laid flat]
 hat: [a hat, a baseball cap, a woolly hat]
 scarf: [a scarf]
 mittens: [knitted mittens or gloves]
 hoodie: [a hoodie]
 coat: [a coat on a hanger]
+leather_jacket: [a leather jacket on a hanger]
 swimwear: [a swimsuit laid flat]
 workwear: [a high-visibility vest]
 tie: [a necktie]
@@ -907,30 +1057,31 @@ towel: [a bath towel]
 dishcloth: [a dishcloth, a tea towel]
 curtains: [folded curtains]
 blanket: [a blanket]
+tablecloth: [a folded tablecloth]
 oven_glove: [an oven glove]
 bath_mat: [a bath mat]
 
 # underwear
-sock: [socks]
+sock: [socks, a single balled-up sock]
 underwear: [underpants]
 bra: [a bra]
 tights: [a crumpled pair of tights]
 
 # worn_textile
 worn_out_clothes: [torn clothes with holes]
-rag: [an old cloth rag]
-fabric_scraps: [a piece of fabric]
+rag: [an old cloth rag, a crumpled dirty cotton rag]
+fabric_scraps: [a piece of fabric, a frayed strip of woven fabric, a crumpled piece of cotton cloth]
 yarn: [a ball of yarn]
 microfibre_cloth: [a microfibre cloth]
 
 # soiled_textile
-work_gloves: [dirty work gloves]
+work_gloves: [dirty work gloves, a knitted gardening glove]
 
 # shoes
 shoes: [a pair of shoes, an old shoe]
 trainers: [a pair of trainers]
 boots: [a pair of boots]
-sandals: [a pair of sandals]
+sandals: [a pair of sandals, a flip-flop or slide sandal]
 slippers: [slippers]
 
 # accessory
@@ -951,6 +1102,7 @@ duvet: [a rolled-up duvet]
 cushion: [a cushion]
 sleeping_bag: [a sleeping bag]
 pet_bed: [an empty pet bed]
+stuffing: [polyester stuffing]
 
 # battery
 battery:
@@ -959,6 +1111,8 @@ battery:
   - a pile of used batteries
   - a single alkaline battery
   - a hand holding a small battery
+  - a Duracell, Varta or Energizer battery
+  - a pack of AAA batteries
 button_cell: [button cell batteries]
 rechargeable_battery: [a rechargeable battery pack]
 lithium_battery: [a lithium-ion battery cell]
@@ -974,7 +1128,11 @@ e_bike_battery: [an e-bike battery]
 
 # medicine
 medicine: [packets of medicine, a box of prescription medicine, medicine vials and ampoules]
-tablets: [pills and capsules, tablets in a blister pack, a bottle of pills]
+tablets:
+  - pills and capsules
+  - tablets in a blister pack
+  - a bottle of pills
+  - a hand holding a strip of tablets
 liquid_medicine: [a bottle of cough syrup]
 ointment: [a tube of medicated ointment]
 inhaler: [an asthma inhaler]
@@ -982,12 +1140,12 @@ vitamins: [a jar of vitamin supplements]
 eye_drops: [eye drops or nasal spray]
 
 # sharps
-syringe: [a syringe, used syringes with needles]
+syringe: [a syringe, used syringes with needles, a discarded needle on the ground]
 injection_pen: [an insulin pen]
 sharps_box: [a yellow sharps container]
 
 # aerosol
-aerosol_can: [an aerosol spray can, a rusty aerosol can]
+aerosol_can: [an aerosol spray can, a hand holding a spray can, a used spray can with a nozzle]
 spray_deodorant: [a can of spray deodorant]
 hairspray: [a can of hairspray]
 shaving_foam: [a can of shaving foam]
@@ -997,17 +1155,26 @@ lubricant_spray: [a can of WD-40]
 insect_spray: [a can of insect spray]
 
 # paint
-paint: [a tin of paint, open cans of leftover paint]
+paint:
+  - a tin of paint
+  - open cans of leftover paint
+  - a paint can with drips down its side
+  - a can of Dulux, Tikkurila or Flügger paint
 paint_tub: [a plastic bucket of wall paint]
 varnish: [a tin of wood varnish]
 hobby_paint: [tubes of artist's paint]
 glue: [a tube of glue]
+resin: [two-part epoxy resin]
 sealant: [a cartridge of silicone sealant]
+correction_fluid: [a bottle of correction fluid]
 filler: [a tub of wall filler]
 
 # chemical
+household_cleaner: [a cleaning product with a corrosive hazard label]
 bleach: [a bottle of chlorine bleach]
 drain_cleaner: [a bottle of drain cleaner]
+descaler: [a bottle of descaler]
+acid: [a bottle of hydrochloric acid]
 solvent: [a bottle of white spirit or paint thinner]
 fuel: [a petrol can]
 lighter_fluid: [a bottle of barbecue lighter fluid]
@@ -1018,9 +1185,16 @@ antifreeze: [a canister of antifreeze]
 pool_chemical: [a tub of pool chlorine tablets]
 e_liquid: [a bottle of vape e-liquid]
 expanding_foam: [a can of expanding foam]
+pepper_spray: [a can of pepper spray]
+toilet_cleaner: [an angled-neck bottle of toilet cleaner]
+oven_cleaner: [oven cleaner]
+caustic_soda: [a tub of caustic soda]
+methylated_spirits: [a bottle of methylated spirits]
 firelighters: [firelighter cubes]
+screenwash: [a canister of windscreen washer fluid]
 shoe_polish: [a tin of shoe polish]
 weedkiller: [a bottle of weedkiller]
+mothballs: [mothballs]
 chemical_container: [a chemical container with hazard warning symbols]
 x_ray: [an x-ray film]
 
@@ -1035,9 +1209,11 @@ hair_dye: [a box of hair dye]
 # motor_oil
 engine_oil: [a bottle of engine oil]
 oil_filter: [a car oil filter]
+shock_absorber: [a car shock absorber]
 
 # mercury
 mercury_thermometer: [a glass mercury thermometer]
+barometer: [an antique barometer]
 
 # gas_container
 lighter: [a cigarette lighter]
@@ -1045,18 +1221,25 @@ gas_bottle: [a propane gas cylinder]
 gas_cartridge: [a camping gas cartridge]
 co2_cylinder: [a SodaStream gas cylinder]
 helium_canister: [a balloon helium tank]
+nitrous_oxide_canister: [a large nitrous oxide cylinder]
 fire_extinguisher: [a fire extinguisher]
+oxygen_cylinder: [a scuba or oxygen cylinder]
 blowtorch: [a blowtorch]
 
 # explosive
 firework: [unlit firework rockets]
+flare: [a marine distress flare]
 ammunition: [live ammunition]
+sparkler: [a pack of unlit sparklers]
+firearm: [a gun]
 
 # asbestos
 asbestos_cement: [corrugated asbestos cement sheets]
 
 # treated_wood
 fence_panel: [a broken wooden fence panel]
+railway_sleeper: [a stack of old railway sleepers]
+decking: [a stack of old decking boards]
 
 # printer_cartridge
 ink_cartridge: [printer ink cartridges]
@@ -1087,16 +1270,21 @@ radio: [a radio]
 loudspeaker: [a loudspeaker, a bluetooth speaker]
 stereo: [a hi-fi stereo]
 dvd_player: [a DVD player]
+office_machine: [a laminator or label printer]
+electric_blanket: [an electric blanket with its controller]
 electric_pump: [an electric motor]
+plug_in_freshener: [a plug-in air freshener]
 electronic_instrument: [an electronic piano keyboard]
 waffle_iron: [a waffle iron]
 food_mixer: [an electric food mixer]
 slow_cooker: [a rice cooker]
 projector: [a projector]
+shredder: [a paper shredder machine]
 electric_saw: [a circular saw]
 soldering_iron: [a soldering iron]
 chainsaw: [a chainsaw]
 record_player: [a record player]
+car_electronics: [a car stereo unit]
 microphone: [a microphone]
 
 # electronics
@@ -1105,6 +1293,7 @@ mobile_phone:
   - an old mobile phone
   - a phone with a cracked screen
   - the back of a smartphone
+  - a hand holding a mobile phone
 laptop: [a laptop, a broken laptop]
 tablet_computer: [a tablet computer]
 desktop_computer: [a desktop computer tower]
@@ -1117,6 +1306,7 @@ games_console: [a games console]
 music_player: [an mp3 player, a portable cassette or CD player]
 smartwatch: [a smartwatch]
 landline_phone: [a landline phone]
+sat_nav: [a GPS navigator]
 e_reader: [an e-reader]
 memory_card: [a memory card]
 security_camera: [a webcam]
@@ -1139,31 +1329,49 @@ clock: [an alarm clock, a wall clock]
 calculator: [a calculator]
 scales: [digital scales]
 digital_thermometer: [a digital thermometer]
+medical_device: [a pulse oximeter]
 hearing_aid: [a hearing aid]
+massager: [a massage gun]
 baby_monitor: [a walkie-talkie]
+smart_home_device: [a video doorbell]
 key_fob: [a car key fob]
 solar_light: [a solar garden light]
+led_candle: [a battery LED candle]
+light_up_shoes: [shoes with glowing LED soles]
 robot_vacuum: [a robot vacuum]
 earbuds: [wireless earbuds in their case]
 bike_light: [a bike light]
 hair_clippers: [hair clippers]
+carbon_monoxide_alarm: [a carbon monoxide alarm]
 blood_pressure_monitor: [a blood pressure monitor]
 glucose_meter: [a glucose meter]
 thermostat: [a thermostat]
+disposable_camera: [a disposable camera]
 remote_control_toy: [a remote control toy car]
 
 # cable
-cable: [an electrical cable, a tangle of cables and wires, a USB cable]
+cable:
+  - an electrical cable
+  - a tangle of cables and wires
+  - a USB cable
+  - a phone charging cable
+  - a power cord
 charger: [a phone charger, a laptop power adapter]
 extension_lead: [a power strip]
 plug: [an electrical plug]
+fuse: [electrical fuses]
 circuit_board: [a circuit board]
+aerial: [a satellite dish]
 light_switch: [a loose light switch or socket]
 computer_part: [a computer power supply or graphics card]
 
 # vape
-vape: [a vape pen, an e-cigarette]
-disposable_vape: [a disposable vape, a colourful Elf Bar vape]
+vape: [a vape pen, an e-cigarette, a hand holding a vape, a vape mod with a tank]
+disposable_vape:
+  - a disposable vape
+  - a colourful Elf Bar vape
+  - a Lost Mary or Geek Bar vape
+  - a slim disposable e-cigarette with a mouthpiece
 tobacco_heater: [an IQOS tobacco heater]
 vape_pod: [vape pod cartridges]
 
@@ -1175,7 +1383,7 @@ cooker: [a freestanding electric cooker]
 microwave: [a microwave oven]
 television: [a flat-screen television, an old CRT television]
 monitor: [a computer monitor]
-printer: [a printer, an office laser printer]
+printer: [a printer, an office laser printer, a receipt printer]
 vacuum_cleaner: [a vacuum cleaner]
 electric_mower: [an electric lawn mower]
 pressure_washer: [a pressure washer]
@@ -1183,9 +1391,13 @@ water_heater: [a water heater]
 exercise_machine: [a treadmill or exercise bike]
 electric_bike: [an electric bike]
 electric_scooter: [an electric scooter]
+electric_ride_on: [a child's electric ride-on car]
+cooker_hood: [a removed cooker hood]
 hob: [an induction hob]
 solar_panel: [a solar panel]
+mobility_scooter: [a mobility scooter]
 scanner: [a flatbed scanner]
+steam_cleaner: [a steam cleaner]
 
 # cooling_appliance
 fridge: [a refrigerator]
@@ -1194,8 +1406,11 @@ air_conditioner: [an air conditioner]
 dehumidifier: [a dehumidifier]
 
 # led_bulb
-light_bulb: [a light bulb, a hand holding a light bulb]
-led_bulb: [an LED light bulb, an LED spotlight bulb]
+light_bulb:
+  - a light bulb
+  - a hand holding a light bulb
+  - a white frosted light bulb with a screw base
+led_bulb: [an LED light bulb, an LED spotlight bulb, an LED bulb in its retail box]
 
 # fluorescent_lamp
 fluorescent_tube: [a fluorescent tube]
@@ -1208,15 +1423,15 @@ car_bulb: [a car headlight bulb]
 
 # furniture
 furniture: [a piece of broken furniture]
-sofa: [a sofa]
+sofa: [a sofa, an old couch]
 armchair: [an armchair]
-chair: [a chair, a wooden chair, a folding chair]
+chair: [a chair, a wooden chair, a folding chair, a single chair standing in a room]
 office_chair: [an office chair]
-table: [a table, a wooden table]
+table: [a table, a wooden table, a dining table, a coffee table]
 desk: [a desk]
 bed: [a bed frame]
 mattress: [a bare mattress, an old mattress leaning on a wall]
-wardrobe: [a wardrobe]
+wardrobe: [a wardrobe, a wooden wardrobe with doors, an open closet with shelves]
 cupboard: [a wooden cabinet]
 chest_of_drawers: [a chest of drawers]
 bookcase: [a bookcase]
@@ -1240,6 +1455,8 @@ skis: [a pair of skis]
 skates: [a pair of skates]
 surfboard: [a surfboard]
 trampoline: [a trampoline]
+tent: [a camping tent]
+parasol: [a folded garden parasol]
 blinds: [a venetian blind]
 musical_instrument: [an acoustic guitar]
 aquarium: [an empty fish tank]
@@ -1247,11 +1464,15 @@ scratching_post: [a cat scratching post]
 mobility_aid: [a pair of crutches]
 toilet_seat: [a loose toilet seat]
 bathtub: [a discarded bathtub]
+safe: [a steel safe]
 ski_boots: [ski boots]
 skateboard: [a skateboard]
 golf_clubs: [golf clubs]
+fishing_rod: [a fishing rod]
 piano: [an upright piano]
 wheelchair: [an empty wheelchair]
+soda_maker: [a SodaStream machine]
+whiteboard: [a whiteboard]
 manual_typewriter: [a manual typewriter]
 
 # timber
@@ -1274,6 +1495,8 @@ washbasin: [a discarded washbasin]
 # building_material
 plasterboard: [offcuts of plasterboard]
 mineral_wool: [mineral wool insulation]
+insulation_board: [rigid foam insulation boards]
+roofing_felt: [a roll of roofing felt]
 plastic_pipe: [PVC drain pipes]
 vinyl_flooring: [a roll of vinyl flooring]
 window: [a removed window frame]

@@ -1,4 +1,5 @@
 import type { Settings } from '../../settings.ts';
+import { doubtIfUnclear } from './clarity.ts';
 import { readPhraseBook } from './phraseBook.ts';
 import { scorePhoto } from './scoring.ts';
 import type { LoadModel } from './supervisor.ts';
@@ -24,7 +25,10 @@ export function siglipModel({ modelDir, modelThreads, hubUrl }: Settings): LoadM
     const vision = await startThread<Uint8Array, Vector>(VISION_WORKER, settings, signal);
 
     return {
-      identify: async (photo) => scorePhoto(await vision.ask(photo.pixels), phraseBook),
+      async identify(photo) {
+        const vector = await vision.ask(photo.pixels);
+        return doubtIfUnclear(scorePhoto(vector, phraseBook), photo);
+      },
       ended: vision.ended,
     };
   };

@@ -9,10 +9,13 @@ import type { Vector } from './vectors.ts';
 
 const ITEMS_FILE = path.join(BUNDLED_DATA_DIR, 'items', 'items.csv');
 
-/** An item that a photo can show, with a vector for each of its phrases. NO_ITEM has no rank. */
-export type PhotoItem = { itemKey: string; rank: number | undefined; vectors: Vector[] };
+/** NO_ITEM has no rank of its own, and counts as common. */
+const NO_ITEM_RANK = 1;
 
-export function readPhraseBook(): PhotoItem[] {
+/** One way that an item may look. Rank 1 is the commonest. */
+export type Phrase = { itemKey: string; rank: number; vector: Vector };
+
+export function readPhraseBook(): Phrase[] {
   const items = readCsv(ITEMS_FILE, z.object({ item: z.string(), rank: z.coerce.number() }));
   const ranks = new Map(items.map(({ item, rank }) => [item, rank]));
   const findVector = decodeVectors(readFileSync(VECTORS_FILE));
@@ -23,11 +26,8 @@ export function readPhraseBook(): PhotoItem[] {
     return vector;
   }
 
-  return Object.entries(readPhrases())
-    .filter(([, phrases]) => phrases.length > 0)
-    .map(([itemKey, phrases]) => ({
-      itemKey,
-      rank: ranks.get(itemKey),
-      vectors: phrases.map(requireVector),
-    }));
+  return Object.entries(readPhrases()).flatMap(([itemKey, phrases]) => {
+    const rank = ranks.get(itemKey) ?? NO_ITEM_RANK;
+    return phrases.map((phrase) => ({ itemKey, rank, vector: requireVector(phrase) }));
+  });
 }

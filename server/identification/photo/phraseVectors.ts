@@ -2,10 +2,10 @@ import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { BUNDLED_DATA_DIR } from '../../paths.ts';
 import { WIDTH } from './network/layers.ts';
-import { captionsOf } from './phrases.ts';
+import { captionOf } from './phrases.ts';
 import { normalise, type Vector } from './vectors.ts';
 
-// The file has a record for each phrase: a hash of its captions, then its vector in signed bytes.
+// The file has a record for each phrase: a hash of its caption, then its vector in signed bytes.
 // So a phrase that was edited has no vector, rather than a stale one.
 export const VECTORS_FILE = path.join(BUNDLED_DATA_DIR, 'photo', 'vectors.bin');
 const HASH_BYTES = 8;
@@ -13,8 +13,7 @@ const RECORD_BYTES = HASH_BYTES + WIDTH;
 const MAX_BYTE = 127;
 
 function hashOf(phrase: string): Buffer {
-  const captions = captionsOf(phrase).join('\n');
-  return createHash('sha256').update(captions).digest().subarray(0, HASH_BYTES);
+  return createHash('sha256').update(captionOf(phrase)).digest().subarray(0, HASH_BYTES);
 }
 
 export function encodeVectors(vectors: Map<string, Vector>): Buffer {

@@ -10,7 +10,7 @@ export function readPhrases(): Record<string, string[]> {
   return readYaml(PHRASES_FILE, z.record(z.string(), z.array(z.string().min(1))));
 }
 
-/** A phrase's vector is the mean of these captions' vectors. The model knows only lower case. */
-export function captionsOf(phrase: string): string[] {
-  return [`this is a photo of ${phrase}.`].map((caption) => caption.toLowerCase());
+/** The wording that the model was trained on, which is all in lower case. */
+export function captionOf(phrase: string): string {
+  return `this is a photo of ${phrase}.`.toLowerCase();
 }

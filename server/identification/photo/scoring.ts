@@ -1,18 +1,27 @@
 import type { ItemProbabilities } from '@binocle/common';
-import type { PhotoItem } from './phraseBook.ts';
+import type { Phrase } from './phraseBook.ts';
 import { dot, type Vector } from './vectors.ts';
 
-/** Turns a difference in cosine into one in log odds. */
-const SCALE = 132;
-/** How much less likely, in log odds, an item is for each step down in rank. */
-const RANK_STEP = 0.7;
+/** Turns a difference in cosine into one in log odds. A higher scale gives surer answers. */
+const SCALE = 90;
+/** How much less likely an item is, in log odds, for each step down in rank. */
+const RANK_STEP = 0.35;
+/** Only the best matches count, or hundreds of poor ones would add up to outvote a good one. */
+const VOTING_PHRASES = 20;
 
 /** The chance that the photo shows each item, NO_ITEM included. */
-export function scorePhoto(photo: Vector, items: PhotoItem[]): ItemProbabilities {
-  const odds = items.map(({ itemKey, rank = 1, vectors }) => {
-    const likeness = Math.max(...vectors.map((vector) => dot(photo, vector)));
-    return { itemKey, value: Math.exp(SCALE * likeness - RANK_STEP * rank) };
-  });
-  const total = odds.reduce((sum, { value }) => sum + value, 0);
-  return new Map(odds.map(({ itemKey, value }) => [itemKey, value / total]));
+export function scorePhoto(photo: Vector, phrases: Phrase[]): ItemProbabilities {
+  const votes = phrases
+    .map(({ itemKey, rank, vector }) => ({
+      itemKey,
+      odds: Math.exp(SCALE * dot(photo, vector) - RANK_STEP * rank),
+    }))
+    .sort((a, b) => b.odds - a.odds)
+    .slice(0, VOTING_PHRASES);
+  const total = votes.reduce((sum, { odds }) => sum + odds, 0);
+
+  const oddsByItem = new Map<string, number>();
+  for (const { itemKey, odds } of votes)
+    oddsByItem.set(itemKey, odds + (oddsByItem.get(itemKey) ?? 0));
+  return new Map([...oddsByItem].map(([itemKey, odds]) => [itemKey, odds / total]));
 }

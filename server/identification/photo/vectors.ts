@@ -13,9 +13,3 @@ export function normalise(vector: Vector): Vector {
   const length = Math.sqrt(dot(vector, vector));
   return vector.map((value) => value / length);
 }
-
-export function meanDirection(vectors: Vector[]): Vector {
-  return normalise(
-    vectors.reduce((sum, vector) => sum.map((value, index) => value + (vector[index] ?? 0))),
-  );
-}
