@@ -64,7 +64,8 @@ export type Thumbnails = {
 };
 
 export type PositionResult =
-  { status: 'found'; position: Position } | { status: 'denied' | 'switched_off' | 'no_fix' };
+  | { status: 'found'; position: Position; accuracyMetres?: number }
+  | { status: 'denied' | 'switched_off' | 'no_fix' };
 
 export type Locator = {
   /** Shows no prompt. */

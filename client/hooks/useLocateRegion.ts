@@ -20,10 +20,10 @@ export function useLocateRegion(): Locating {
       const { status: problem, guessedCountry: countryCode } = located;
       navigation.navigate('Countries', { problem });
       if (countryCode) navigation.navigate('Regions', { countryCode, problem });
-    } else if (located.nearby.length > 0) {
-      navigation.navigate('NearBorder', { region: located.region, nearby: located.nearby });
-    } else {
+    } else if (located.isCertain) {
       chooseRegion(located.region, 'gps');
+    } else {
+      navigation.navigate('NearBorder', { region: located.region, nearby: located.nearby });
     }
   }
 

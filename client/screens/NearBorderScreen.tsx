@@ -12,8 +12,8 @@ import { RegionShortlist } from '../components/region/RegionShortlist.tsx';
 import { useChooseRegion } from '../hooks/useChooseRegion.ts';
 import type { ScreenProps } from '../navigation/routes.ts';
 
-/** Boundaries and positions are both coarse, so near one the user has the last word. */
-export function NearBorderScreen({ route }: ScreenProps<'NearBorder'>): ReactNode {
+/** Boundaries and positions are both coarse, so in doubt the user has the last word. */
+export function NearBorderScreen({ navigation, route }: ScreenProps<'NearBorder'>): ReactNode {
   const { region, nearby } = route.params;
   const { t } = useTranslation();
   const chooseRegion = useChooseRegion();
@@ -37,12 +37,19 @@ export function NearBorderScreen({ route }: ScreenProps<'NearBorder'>): ReactNod
             onPress={() => chooseRegion(region, 'gps')}
           />
         </Card>
-        <Section title={t('border.neighbours')} caption={t('border.explanation')}>
-          <RegionShortlist
-            regions={nearby}
-            onChoose={(neighbour) => chooseRegion(neighbour, 'gps')}
-          />
-        </Section>
+        {nearby.length > 0 && (
+          <Section title={t('border.neighbours')} caption={t('border.explanation')}>
+            <RegionShortlist
+              regions={nearby}
+              onChoose={(neighbour) => chooseRegion(neighbour, 'gps')}
+            />
+          </Section>
+        )}
+        <Button
+          variant="second"
+          label={t('onboarding.chooseManually')}
+          onPress={() => navigation.popTo('Countries')}
+        />
       </ScrollBody>
     </Page>
   );

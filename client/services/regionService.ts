@@ -13,11 +13,14 @@ import type { Api } from '../api/createApi.ts';
 import type { Locator } from '../device/types.ts';
 import { roundPosition } from '../utils/roundPosition.ts';
 
+/** The server names neighbours within 1 km, so a rougher position may lie in none of those. */
+const TRUSTED_ACCURACY_METRES = 1000;
+
 /** Why the user has to choose the region by hand. */
 export type LocateProblem = 'denied' | 'switched_off' | 'no_fix' | 'not_covered';
 
 export type Located =
-  | { status: 'found'; region: Region; nearby: Region[] }
+  | { status: 'found'; region: Region; nearby: Region[]; isCertain: boolean }
   | { status: LocateProblem; guessedCountry: CountryCode | null };
 
 export type RegionService = {
@@ -59,7 +62,8 @@ export function createRegionService(api: Api, locator: Locator): RegionService {
 
       const { region, nearby } = await lookUp(roundPosition(result.position));
       if (!region) return { status: 'not_covered', guessedCountry: null };
-      return { status: 'found', region, nearby };
+      const isAccurate = (result.accuracyMetres ?? 0) <= TRUSTED_ACCURACY_METRES;
+      return { status: 'found', region, nearby, isCertain: isAccurate && nearby.length === 0 };
     },
   };
 }

@@ -7,21 +7,30 @@ const FIX_TIMEOUT_MS = 10_000;
 const RECENT_FIX = { maxAge: 2 * 60_000, requiredAccuracy: 200 };
 
 export const location: Locator = {
-  hasPermission: async () => (await Location.getForegroundPermissionsAsync()).granted,
+  hasPermission,
 
   async findPosition() {
     // Checked first, because iOS reports location that is switched off as denied.
     if (!(await Location.hasServicesEnabledAsync())) return { status: 'switched_off' };
 
-    const { granted } = await Location.requestForegroundPermissionsAsync();
-    if (!granted) return { status: 'denied' };
+    if (!(await obtainPermission())) return { status: 'denied' };
 
     // A phone without Google Play services fails here, which to the user is one more lack of a fix.
     const fix = await findFix().catch(() => null);
     if (!fix) return { status: 'no_fix' };
-    return { status: 'found', position: { lat: fix.coords.latitude, lng: fix.coords.longitude } };
+    const { latitude: lat, longitude: lng, accuracy } = fix.coords;
+    return { status: 'found', position: { lat, lng }, accuracyMetres: accuracy ?? undefined };
   },
 };
+
+async function hasPermission(): Promise<boolean> {
+  return (await Location.getForegroundPermissionsAsync()).granted;
+}
+
+/** Asked again, Android prompts a user who chose an approximate location for the precise one. */
+async function obtainPermission(): Promise<boolean> {
+  return (await hasPermission()) || (await Location.requestForegroundPermissionsAsync()).granted;
+}
 
 async function findFix(): Promise<Location.LocationObject | null> {
   return (await Location.getLastKnownPositionAsync(RECENT_FIX)) ?? waitForNewFix();

@@ -88,6 +88,25 @@ describe('by location', () => {
     expect(await homeShows('Westminster')).toBeOnTheScreen();
   });
 
+  test('a region found from an approximate position waits to be confirmed', async () => {
+    phone.isAt(STUTTGART_CENTRE, 5000);
+
+    await locate();
+
+    expect(await findButton('Use this region')).toBeOnTheScreen();
+    expect(phone.settings().regionId).toBeNull();
+  });
+
+  test('a region that waits to be confirmed can be passed over for the list', async () => {
+    phone.isAt(STUTTGART_CENTRE, 5000);
+    await locate();
+    await findButton('Use this region');
+
+    await tap('Choose manually');
+
+    expect(await findButton('Germany')).toBeOnTheScreen();
+  });
+
   test('a position leaves the phone with three decimals', async () => {
     phone.isAt(STUTTGART_CENTRE);
     await locate();

@@ -23,17 +23,31 @@ function lastSeenInPotsdam(minutesAgo) {
 beforeEach(() => {
   jest.useFakeTimers();
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
   Location.getCurrentPositionAsync.mockResolvedValue(fixAt(BERLIN));
 });
 
 test('checking the permission shows no prompt', async () => {
-  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
-  Location.requestForegroundPermissionsAsync.mockClear();
-
   expect(await location.hasPermission()).toBe(false);
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a user who allowed an approximate location is not asked again', async () => {
+  const approximate = { granted: true, android: { accuracy: 'coarse' } };
+  Location.getForegroundPermissionsAsync.mockResolvedValue(approximate);
+
+  await location.findPosition();
+
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a fix says how far off it may be', async () => {
+  const { coords } = fixAt(BERLIN);
+  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { ...coords, accuracy: 2000 } });
+
+  expect(await location.findPosition()).toMatchObject({ accuracyMetres: 2000 });
 });
 
 test('a fix from a minute ago is used as it is', async () => {

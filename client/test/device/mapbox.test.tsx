@@ -43,7 +43,6 @@ function showMap() {
 const findMap = () => screen.findByTestId('map');
 
 beforeEach(() => {
-  jest.clearAllMocks();
   Constants.expoConfig.extra.mapboxToken = 'pk.test';
 });
 

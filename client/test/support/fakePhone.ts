@@ -60,7 +60,10 @@ export function createFakePhone({ serverUrl = '', jpeg = Buffer.alloc(0) } = {})
       list: async () => [...thumbnails.keys()],
       remove: async (fileName) => thumbnails.delete(fileName),
     },
-    location: { hasPermission: async () => false, findPosition: jest.fn(async () => ({ status: 'denied' })) },
+    location: {
+      hasPermission: async () => false,
+      findPosition: jest.fn(async () => ({ status: 'denied' })),
+    },
     database,
     settingsStorage: {
       getItem: (key) => storage.get(key) ?? null,
@@ -95,10 +98,11 @@ export function createFakePhone({ serverUrl = '', jpeg = Buffer.alloc(0) } = {})
     temporaryPhotos,
     thumbnails,
     uploadedSizes,
+    hasSignal: () => isConnected,
     goOffline: () => setConnected(false),
     goOnline: () => setConnected(true),
-    isAt: (position) =>
-      device.location.findPosition.mockResolvedValue({ status: 'found', position }),
+    isAt: (position, accuracyMetres = 20) =>
+      device.location.findPosition.mockResolvedValue({ status: 'found', position, accuracyMetres }),
     refusesWrites: () => database.sqlite.pragma('query_only = ON'),
     settings: () => JSON.parse(storage.get('settings')).state,
     scans: () => database.sqlite.prepare('SELECT * FROM scans ORDER BY rowid').all(),
