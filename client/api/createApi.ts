@@ -10,12 +10,18 @@ export type Api = AxiosInstance;
 export function createApi({ serverUrl, network }: Device, getDeviceId: () => string): Api {
   const api = axios.create({ baseURL: serverUrl, timeout: DEFAULT_TIMEOUT_MS });
 
-  api.interceptors.request.use(async (request) => {
-    if (!(await network.isConnected())) throw new Failure('offline');
+  api.interceptors.request.use((request) => {
     request.headers.set('X-Device-Id', getDeviceId());
     return request;
   });
-  api.interceptors.response.use(null, (error) => Promise.reject(toFailure(error)));
+
+  // The network state only explains a failure. It never stops a request, because iOS does not
+  // report a connection that returns while the app is in the background.
+  api.interceptors.response.use(null, async (error) => {
+    const failure = toFailure(error);
+    const hasLostSignal = failure.kind === 'timeout' && !(await network.isConnected());
+    throw hasLostSignal ? new Failure('offline') : failure;
+  });
 
   return api;
 }

@@ -12,6 +12,7 @@ import {
   tap,
   type,
 } from '../support/steps.ts';
+import { leaveAndReturn, pressAndroidBack } from '../support/system.ts';
 
 const requestIsOut = () => waitFor(() => expect(wire.requestsTo('/identify')).toHaveLength(1));
 const noPhotoLingers = () => waitFor(() => expect(phone.temporaryPhotos.size).toBe(0));
@@ -31,13 +32,28 @@ describe('a photo', () => {
     expect(await see('1 answer')).toBeOnTheScreen();
   });
 
-  test('is uploaded at 1024 px, and only a 256 px thumbnail stays', async () => {
+  test('is uploaded at 1024 px', async () => {
     await submitPhoto();
     await seeAnswer();
 
     expect(phone.uploadedSizes).toEqual([1024]);
+  });
+
+  test('leaves only a 256 px thumbnail on the phone', async () => {
+    await submitPhoto();
+    await seeAnswer();
+
     expect([...phone.thumbnails.values()]).toEqual([256]);
     await noPhotoLingers();
+  });
+
+  test('has an answer from which Android’s back button leads Home, past the camera', async () => {
+    await submitPhoto();
+    await seeAnswer();
+
+    pressAndroidBack();
+
+    expect(await findButton(/^Change region/)).toBeOnTheScreen();
   });
 
   test('from the gallery is resized too, which drops its metadata', async () => {
@@ -96,6 +112,16 @@ describe('without the camera', () => {
     expect(phone.device.links.openSystemSettings).toHaveBeenCalled();
   });
 
+  test('access that is allowed in the settings starts the viewfinder on return', async () => {
+    phone.device.camera.requestPermission.mockResolvedValue(false);
+    await tap('Take a photo');
+    await tap('Open settings');
+
+    leaveAndReturn();
+
+    expect(await findButton('Take photo')).toBeOnTheScreen();
+  });
+
   test('a camera that fails to start leaves the gallery', async () => {
     phone.device.camera.Viewfinder = function Broken({ onError }) {
       useEffect(() => onError(), [onError]);
@@ -151,6 +177,14 @@ describe('a description', () => {
     await tap('Edit description');
 
     expect(await screen.findByLabelText('Describe it')).toHaveDisplayValue('pizza box');
+  });
+
+  test('is answered although the phone wrongly reports no connection', async () => {
+    phone.device.network.isConnected = async () => false;
+
+    await submitText('pizza box');
+
+    expect(await seeAnswer()).toBeOnTheScreen();
   });
 
   test('makes one request on a double tap', async () => {

@@ -17,7 +17,7 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeEach(async () => {
   // Replies come from a real server whenever they are ready, so they cannot be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  wire = await startWire(server.url);
+  wire = await startWire(server.url, () => phone.hasSignal());
   phone = createFakePhone({ serverUrl: wire.url, jpeg: server.jpeg });
 });
 

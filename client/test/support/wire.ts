@@ -5,7 +5,7 @@ import http from 'node:http';
  * The network between the phone and the server: a loopback proxy that records each request, and can
  * spoil those whose path starts with a given route.
  */
-export async function startWire(serverUrl) {
+export async function startWire(serverUrl, hasSignal) {
   const faults = new Map();
   const addedHeaders = {};
   const requests = [];
@@ -21,6 +21,7 @@ export async function startWire(serverUrl) {
   }
 
   const proxy = http.createServer((request, response) => {
+    if (!hasSignal()) return response.destroy();
     const record = { url: request.url, deviceId: request.headers['x-device-id'], outcome: 'open' };
     requests.push(record);
     response.on('close', () => {
@@ -45,6 +46,7 @@ export async function startWire(serverUrl) {
           .writeHead(status, { 'Content-Type': 'application/json' })
           .end(JSON.stringify(body)),
       ),
+    dropsOpenRequests: () => proxy.closeAllConnections(),
     recovers: () => faults.clear(),
     stop() {
       proxy.closeAllConnections();
