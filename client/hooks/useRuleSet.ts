@@ -24,10 +24,10 @@ export function useRuleSet(id: string): RuleSetState {
   });
   const current = useQuery({
     queryKey: ['currentRuleSet', id, language],
-    queryFn: ({ signal }) => ruleSets.refresh(id, language, { signal }),
+    queryFn: ({ signal }) => ruleSets.refresh(id, language, signal),
   });
 
-  const ruleSet = current.data ?? cached.data ?? null;
+  const ruleSet = newerOf(current.data ?? null, cached.data ?? null);
   const isMissing = !ruleSet && !cached.isPending;
   return { ruleSet, error: isMissing ? current.error : null, retry: () => void current.refetch() };
 }
@@ -43,4 +43,10 @@ export function useLocalRules(): RuleSetState {
   }, [settings, rulesVersion]);
 
   return state;
+}
+
+/** An identification may have cached newer rules since this hook last reached the server. */
+function newerOf(fetched: RuleSet | null, cached: RuleSet | null): RuleSet | null {
+  if (!fetched || !cached) return fetched ?? cached;
+  return cached.version > fetched.version ? cached : fetched;
 }

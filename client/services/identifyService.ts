@@ -14,6 +14,8 @@ import {
 } from '@binocle/common';
 import type { i18n as I18n } from 'i18next';
 import type { Api } from '../api/createApi.ts';
+import { Failure } from '../api/failure.ts';
+import { withDeadline } from '../api/withDeadline.ts';
 import type { Photos } from '../device/types.ts';
 import type { Scan } from '../storage/scanTable.ts';
 import type { HistoryService, Question } from './historyService.ts';
@@ -57,7 +59,8 @@ export function createIdentify({ api, photos, ruleSets, history, i18n }: Parts):
     const post = question.type === 'photo' ? api.postForm : api.post;
     const { data } = await post('/identify', await toBody(question, attempt), {
       signal: attempt.signal,
-      timeout: IDENTIFY_TIMEOUT_MS,
+      // The signal carries the deadline.
+      timeout: 0,
     });
     return identificationSchema.parse(data);
   }
@@ -67,14 +70,20 @@ export function createIdentify({ api, photos, ruleSets, history, i18n }: Parts):
     const cached = await ruleSets.readCached(region.ruleSetId, language);
     if (cached && cached.version >= reply.rulesVersion) return cached;
 
-    // Only current rules may say that an item has none, or a battery could go to general waste.
-    if (!cached || !findRule(cached, reply.itemKey)) {
-      return ruleSets.refresh(region.ruleSetId, language, { signal });
-    }
+    const refresh = (until: AbortSignal): Promise<RuleSet> =>
+      ruleSets.refresh(region.ruleSetId, language, until);
+
     // The older rules know the item, so a failed refresh is silent.
-    return ruleSets
-      .refresh(region.ruleSetId, language, { signal, timeoutMs: OPTIONAL_REFRESH_MS })
-      .catch(() => cached);
+    if (cached && findRule(cached, reply.itemKey)) {
+      return withDeadline(OPTIONAL_REFRESH_MS, signal, refresh).catch(() => cached);
+    }
+
+    // Only current rules may say that an item has none, or a battery could go to general waste.
+    const fetched = await refresh(signal);
+    if (fetched.version < reply.rulesVersion && !findRule(fetched, reply.itemKey)) {
+      throw new Failure('server');
+    }
+    return fetched;
   }
 
   /** The answer and its alternatives, or nothing when no item is recognised. */
@@ -93,12 +102,8 @@ export function createIdentify({ api, photos, ruleSets, history, i18n }: Parts):
   }
 
   return async (question, attempt) => {
-    // One deadline covers both requests. A request's own timeout counts only idle time on iOS.
-    const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), IDENTIFY_TIMEOUT_MS);
-    const signal = AbortSignal.any([attempt.signal, deadline.signal]);
-    const answers = await findAnswers(question, { ...attempt, signal }).finally(() =>
-      clearTimeout(timer),
+    const answers = await withDeadline(IDENTIFY_TIMEOUT_MS, attempt.signal, (signal) =>
+      findAnswers(question, { ...attempt, signal }),
     );
 
     const [answer] = answers;

@@ -1,4 +1,4 @@
-import { IDENTIFY_TIMEOUT_MS, ruleSetSchema, type Language, type RuleSet } from '@binocle/common';
+import { ruleSetSchema, type Language, type RuleSet } from '@binocle/common';
 import type { Api } from '../api/createApi.ts';
 import type { Connection } from '../storage/connection.ts';
 import {
@@ -9,15 +9,15 @@ import {
 } from '../storage/ruleSetTable.ts';
 
 const NOT_MODIFIED = 304;
-
-type Patience = { signal: AbortSignal; timeoutMs?: number };
+/** Enough for a rule set of 100 KB on a weak signal. */
+const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 /** Every rule set that was ever fetched stays cached, until all local data is deleted. */
 export type RuleSetService = {
   readCached: (id: string, language: Language) => Promise<RuleSet | null>;
   readCachedInAnyLanguage: (id: string) => Promise<RuleSet | null>;
   /** The server's current rules. They are downloaded only if the cached ones are older. */
-  refresh: (id: string, language: Language, patience: Patience) => Promise<RuleSet>;
+  refresh: (id: string, language: Language, signal: AbortSignal) => Promise<RuleSet>;
   clear: () => Promise<void>;
 };
 
@@ -38,12 +38,12 @@ export function createRuleSetService(api: Api, connection: Connection): RuleSetS
     readCached,
     readCachedInAnyLanguage: (id) => selectRuleSetInAnyLanguage(connection, id),
 
-    async refresh(id, language, { signal, timeoutMs = IDENTIFY_TIMEOUT_MS }) {
+    async refresh(id, language, signal) {
       const cached = await readCached(id, language);
       const { status, data } = await api.get(`/rulesets/${encodeURIComponent(id)}`, {
         params: { language, since: cached?.version },
         validateStatus: (status) => status === 200 || status === NOT_MODIFIED,
-        timeout: timeoutMs,
+        timeout: DOWNLOAD_TIMEOUT_MS,
         signal,
       });
       if (cached && status === NOT_MODIFIED) return cached;

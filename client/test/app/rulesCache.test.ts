@@ -11,10 +11,17 @@ import {
   tap,
   type,
 } from '../support/steps.ts';
+import { leaveAndReturn } from '../support/system.ts';
 
 const renameGlassBin = (name) =>
   server.edit(`REPLACE INTO bin_overrides (layer_id, bin_id, category_id, local_name)
                VALUES ('${VILNIUS}', 'glass', 'glass', '${name}')`);
+
+/** A suggestion shows that indexing is over, so it cannot use up the short wait for new rules. */
+async function chooseSuggestedJar() {
+  await type('Describe it', 'glass jar');
+  await tap('Glass jar');
+}
 
 function serverNamesUnlistedItem(rulesVersion) {
   const reply = {
@@ -45,12 +52,45 @@ test('a console edit is cached at the next launch', async () => {
   await waitFor(() => expect(phone.cachedRules()[0].version).toBeGreaterThan(rulesVersion));
 });
 
+test('a console edit is cached on returning to the app', async () => {
+  await launchIn(VILNIUS);
+  const { rulesVersion } = phone.settings();
+  await renameGlassBin('Didelis varpas');
+
+  leaveAndReturn();
+
+  await waitFor(() => expect(phone.cachedRules()[0].version).toBeGreaterThan(rulesVersion));
+});
+
 test('a console edit reaches the next answer with no restart', async () => {
   await launchIn(VILNIUS);
   await renameGlassBin('Stiklo varpas');
-  await submitText('glass jar');
+  await chooseSuggestedJar();
 
   expect(await see('Stiklo varpas')).toBeOnTheScreen();
+});
+
+test('rules that an answer brought reach the guide offline', async () => {
+  await launchIn(VILNIUS);
+  await renameGlassBin('Žalias varpas');
+  await chooseSuggestedJar();
+  await see('Žalias varpas');
+  phone.goOffline();
+
+  await tap('Back');
+  await tap('Your bins');
+
+  expect(await findButton('Žalias varpas')).toBeOnTheScreen();
+});
+
+test('a refresh that hangs does not hold up an item that the cached rules know', async () => {
+  await launchIn(VILNIUS);
+  await renameGlassBin('Senas varpas');
+  wire.hangs('/rulesets');
+
+  await submitText('glass jar');
+
+  expect(await seeAnswer()).toBeOnTheScreen();
 });
 
 test('a failed refresh is silent when the cached rules know the item', async () => {
@@ -82,6 +122,15 @@ test('an item that stale rules lack gets Retry, not general waste', async () => 
 
   expect(await findButton('Retry')).toBeOnTheScreen();
   expect(phone.scans()).toEqual([]);
+});
+
+test('an item gets Retry when the rules come from a server that lags behind the reply', async () => {
+  await launchIn(VILNIUS);
+  serverNamesUnlistedItem(phone.settings().rulesVersion + 1);
+
+  await submitText('fuel cell');
+
+  expect(await findButton('Retry')).toBeOnTheScreen();
 });
 
 test('with no rules cached and none to be had, an item gets Retry', async () => {
