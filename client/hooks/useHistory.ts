@@ -13,9 +13,15 @@ import { useServices } from './useServices.ts';
 const reloadLists = (queryClient: QueryClient): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: ['scans'] });
 
-/** Makes every screen show a scan that was just added or changed. */
+/** Makes every screen show a scan that was just added. */
 export function publishScan(queryClient: QueryClient, scan: Scan): void {
   queryClient.setQueryData(['scan', scan.id], scan);
+  void reloadLists(queryClient);
+}
+
+/** Starts from the scan as it is now, since a slow report can end after a correction. */
+function publishChange(queryClient: QueryClient, id: string, change: Partial<Scan>): void {
+  queryClient.setQueryData<Scan>(['scan', id], (scan) => scan && { ...scan, ...change });
   void reloadLists(queryClient);
 }
 
@@ -39,7 +45,7 @@ export function useCorrectScan(scan: Scan): UseMutationResult<void, Error, Answe
   const { history, queryClient } = useServices();
   return useMutation({
     mutationFn: (answer) => history.correct(scan.id, answer),
-    onSuccess: (_, answer) => publishScan(queryClient, { ...scan, answer }),
+    onSuccess: (_, answer) => publishChange(queryClient, scan.id, { answer }),
   });
 }
 
@@ -47,7 +53,7 @@ export function useReportScan(scan: Scan): UseMutationResult<Delivery, Error, Ob
   const { feedback, queryClient } = useServices();
   return useMutation({
     mutationFn: (objection) => feedback.report(scan, objection),
-    onSuccess: () => publishScan(queryClient, { ...scan, disputed: true }),
+    onSuccess: () => publishChange(queryClient, scan.id, { disputed: true }),
   });
 }
 

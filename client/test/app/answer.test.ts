@@ -82,10 +82,15 @@ describe('a sure answer', () => {
 });
 
 describe('an unsure answer', () => {
-  test('advises a retake from several angles, with a warning haptic', async () => {
+  test('advises a retake from several angles', async () => {
     await photograph(UNSURE);
 
     expect(await see(/Retake the photo from several angles/)).toBeOnTheScreen();
+  });
+
+  test('comes with a warning haptic', async () => {
+    await photograph(UNSURE);
+
     expect(phone.device.haptic).toHaveBeenLastCalledWith('warning');
   });
 
@@ -152,6 +157,22 @@ describe('a report', () => {
     await tap('Retake photo');
 
     expect(await findButton('Take photo')).toBeOnTheScreen();
+  });
+
+  test('that ends late does not undo a correction made meanwhile', async () => {
+    wire.hangs('/feedback');
+    await photograph(UNSURE);
+    await tap('Incorrect');
+    await tap('Send report');
+    await waitFor(() => expect(wire.requestsTo('/feedback')).toHaveLength(1));
+    await tap('Back');
+    await tap('Milk carton');
+    await screen.findByRole('heading', { name: 'Milk carton' });
+
+    wire.dropsOpenRequests();
+    await see('Disputed');
+
+    expect(screen.getByRole('heading', { name: 'Milk carton' })).toBeOnTheScreen();
   });
 
   test('made offline is sent on reconnecting', async () => {
