@@ -35,7 +35,10 @@ export function createHistoryService(device: Device, connection: Connection): Hi
   async function save(scan: Scan, question: Question): Promise<void> {
     if (question.type === 'photo' && scan.thumbnailPath) {
       const smallUri = await photos.resize(question.uri, THUMBNAIL_LONG_EDGE_PX);
-      await thumbnails.keep(smallUri, scan.thumbnailPath);
+      await thumbnails.keep(smallUri, scan.thumbnailPath).catch(async (error) => {
+        await photos.discard(smallUri);
+        throw error;
+      });
     }
     await removeThumbnails(await insertScan(connection, scan));
   }

@@ -78,6 +78,14 @@ test('a removed scan takes its own thumbnail with it', async () => {
   expect([...phone.thumbnails.keys()]).toEqual([kept.scan.thumbnailPath]);
 });
 
+test('a thumbnail that cannot be kept does not stay in the cache', async () => {
+  phone.device.thumbnails.keep = () => Promise.reject(new Error('The disk is full.'));
+
+  await history.add(PHOTO, answerNamed('Glass jar'));
+
+  expect(phone.temporaryPhotos.size).toBe(0);
+});
+
 test('the sweep for strays spares a thumbnail that has a record', async () => {
   await history.add(PHOTO, answerNamed('Kept'));
   await history.removeStrayThumbnails();
