@@ -16,6 +16,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The preset's screen has text at 200%, which would test only the layouts for large text.
+const display = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: display, screen: display });
+
 // Hermes lacks these, so code that needs them must fail here too.
 for (const name of [
   'PluralRules',
