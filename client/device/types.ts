@@ -5,6 +5,8 @@ import type { ComponentType, ReactElement, Ref } from 'react';
 export type Device = {
   serverUrl: string;
   appVersion: string;
+  /** The publisher's own page, to which both stores want a link in the app. */
+  privacyPolicyUrl?: string;
   /** Two-letter codes, in the order of the phone's settings. */
   preferredLanguages: string[];
   now: () => Date;

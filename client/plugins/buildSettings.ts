@@ -1,6 +1,6 @@
 import { requireHttpsUrl } from '../device/phone/requireHttpsUrl.ts';
 
-type BuildSettings = { serverUrl: string | undefined; mapboxToken: string | undefined };
+type BuildSettings = { serverUrl?: string; mapboxToken?: string; privacyPolicyUrl?: string };
 
 /**
  * The app gets these through its config. Read from `process.env` in the app's own code,
@@ -14,5 +14,5 @@ export function readBuildSettings(environment: Record<string, string | undefined
   if (mapboxToken && !mapboxToken.startsWith('pk.')) {
     throw new Error('EXPO_PUBLIC_MAPBOX_TOKEN ships in the app, so it must be a public pk. token.');
   }
-  return { serverUrl, mapboxToken };
+  return { serverUrl, mapboxToken, privacyPolicyUrl: environment.EXPO_PUBLIC_PRIVACY_POLICY_URL };
 }

@@ -8,6 +8,8 @@ import { Notice } from '../components/base/Notice.tsx';
 import { Page, ScrollBody } from '../components/base/Page.tsx';
 import { Section } from '../components/base/Section.tsx';
 import { Text } from '../components/base/Text.tsx';
+import { WebLink } from '../components/base/WebLink.tsx';
+import { useDevice } from '../device/DeviceProvider.tsx';
 
 /** Everything that leaves the phone. The stores' privacy labels must agree with this list. */
 const TOPICS = [
@@ -22,6 +24,7 @@ const TOPICS = [
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
+  const { privacyPolicyUrl } = useDevice();
   return (
     <Page>
       <Header title={t('privacy.title')} />
@@ -42,6 +45,7 @@ export function PrivacyScreen(): ReactNode {
             ))}
           </RowGroup>
         </Section>
+        {privacyPolicyUrl ? <WebLink label={t('privacy.policy')} url={privacyPolicyUrl} /> : null}
       </ScrollBody>
     </Page>
   );

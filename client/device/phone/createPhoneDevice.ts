@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
@@ -19,6 +20,7 @@ export function createPhoneDevice({ MapView }: Pick<Device, 'MapView'>): Device 
   return {
     serverUrl: findServerUrl(),
     appVersion: version,
+    privacyPolicyUrl: Constants.expoConfig?.extra?.privacyPolicyUrl,
     preferredLanguages: getLocales().flatMap((locale) => locale.languageCode ?? []),
     now: () => new Date(),
     newUuid: randomUUID,

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DARK_THEME } from '../../constants/theme.ts';
 import { BERLIN, launch, launchIn, phone, restart, wire } from '../support/app.tsx';
 import {
@@ -90,6 +90,19 @@ describe('privacy', () => {
 
     const topics = /^(Photos|Descriptions|Position|IP address|Device ID|Reports|Map requests)$/;
     expect(await screen.findAllByText(topics)).toHaveLength(7);
+  });
+
+  test('the privacy note links to the publisher’s policy', async () => {
+    phone.device.privacyPolicyUrl = 'https://binocle.example/privacy';
+    await launchIn(BERLIN);
+    await tap('Settings');
+    await tap('Privacy');
+
+    fireEvent.press(await screen.findByRole('link', { name: /Privacy policy/ }));
+
+    await waitFor(() =>
+      expect(phone.device.links.openWebsite).toHaveBeenCalledWith(phone.device.privacyPolicyUrl),
+    );
   });
 
   test('"Delete all local data" leaves no typed word, region or device ID in any file', async () => {
