@@ -5,9 +5,9 @@ import { useAppNavigation } from './useAppNavigation.ts';
 import { useSingleRun } from './useSingleRun.ts';
 
 /** Gives a temporary photo, or nothing if the user thought better of it. */
-export type PhotoSource = () => Promise<string | null | undefined>;
+type PhotoSource = () => Promise<string | null | undefined>;
 
-export type PhotoSubmit = {
+type PhotoSubmit = {
   submit: (source: PhotoSource) => void;
   isBusy: boolean;
   hasFailed: boolean;

@@ -5,7 +5,10 @@ export function useSingleRun<Input extends unknown[]>(
   mutateAsync: (...input: Input) => Promise<unknown>,
 ): (...input: Input) => void {
   const isRunning = useRef(false);
-  const finish = (): void => void (isRunning.current = false);
+
+  function finish(): void {
+    isRunning.current = false;
+  }
 
   return (...input) => {
     if (isRunning.current) return;

@@ -27,7 +27,7 @@ import svMap from './sv/map.json';
 export type Strings = typeof en & typeof enGuide & typeof enMap;
 
 /** To add a language, import its files and join them here. */
-export const STRINGS: Partial<Record<Language, Strings>> = {
+export const STRINGS: Record<Language, Strings> = {
   da: { ...da, ...daGuide, ...daMap },
   de: { ...de, ...deGuide, ...deMap },
   en: { ...en, ...enGuide, ...enMap },

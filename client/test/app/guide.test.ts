@@ -52,11 +52,17 @@ describe('offline', () => {
     expect(await see(/^These bins follow national rules/)).toBeOnTheScreen();
   });
 
-  test('a bin shows what goes in, and where its common mistakes belong', async () => {
+  test('a bin shows what goes in', async () => {
     await openGuideOffline(BERLIN);
     await tap('Altglascontainer');
 
     expect(await findButton('Glass jar')).toBeOnTheScreen();
+  });
+
+  test('a bin shows where its common mistakes belong', async () => {
+    await openGuideOffline(BERLIN);
+    await tap('Altglascontainer');
+
     expect(await findButton('Mug or cup. Goes in: Hausmüll.')).toBeOnTheScreen();
   });
 

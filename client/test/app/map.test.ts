@@ -155,11 +155,17 @@ describe('an empty search', () => {
 });
 
 describe('where it searches', () => {
-  test('without permission, it centres on the region and shows no prompt', async () => {
+  test('without permission, it centres on the region', async () => {
     await openMap();
     await see('Centre of Berlin');
 
     expect(map().props.viewport.centre).toEqual(northOfCentre(0));
+  });
+
+  test('without permission, opening it shows no prompt', async () => {
+    await openMap();
+    await see('Centre of Berlin');
+
     expect(phone.device.location.findPosition).not.toHaveBeenCalled();
   });
 

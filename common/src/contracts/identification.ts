@@ -9,7 +9,6 @@ export const identifyContextSchema = z.object({
   regionId: regionIdSchema,
   language: languageSchema.default('en'),
 });
-export type IdentifyContext = z.infer<typeof identifyContextSchema>;
 
 export const identifyTextSchema = identifyContextSchema.extend({ text: z.string().trim() });
 

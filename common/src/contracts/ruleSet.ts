@@ -35,7 +35,7 @@ export const STATES = [
   'clean',
   'unpowered',
 ] as const;
-export const stateSchema = z.enum(STATES);
+const stateSchema = z.enum(STATES);
 export type State = z.infer<typeof stateSchema>;
 
 export const stateItemsSchema = z
@@ -43,7 +43,7 @@ export const stateItemsSchema = z
   .describe('The item that this becomes in each state');
 export type StateItems = z.infer<typeof stateItemsSchema>;
 
-export const kindSchema = z
+const kindSchema = z
   .object({
     id: z.string(),
     madeOf: substanceSchema.nullable(),
@@ -72,14 +72,13 @@ export const binSchema = z
   .meta({ id: 'Bin' });
 export type Bin = z.infer<typeof binSchema>;
 
-export const ruleExceptionSchema = z.object({
+const ruleExceptionSchema = z.object({
   when: z.string(),
   categoryId: categoryIdSchema,
   binId: z.string(),
 });
-export type RuleException = z.infer<typeof ruleExceptionSchema>;
 
-export const itemRuleSchema = z
+const itemRuleSchema = z
   .object({
     itemKey: z.string(),
     kindId: z.string(),
