@@ -14,7 +14,7 @@ function loadEvaluation(target: string): Promise<Evaluation> {
 const [target, ...options] = process.argv.slice(2);
 if (!target || !existsSync(target)) {
   console.error(
-    'Usage: npm run evaluate -- PATH, where PATH holds labelled photos, places or terms.',
+    'Usage: npm run evaluate -- PATH, where PATH holds labelled photos, places, terms or drop-off files.',
   );
   process.exit(1);
 }

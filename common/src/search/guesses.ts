@@ -1,5 +1,5 @@
 import type { MaterialId } from '../contracts/dropoff.ts';
-import { STATES, type State, type Substance } from '../contracts/ruleSet.ts';
+import { STATES, SUBSTANCES, type State, type Substance } from '../contracts/ruleSet.ts';
 import type { Catalogue, CatalogueItem } from './catalogue.ts';
 import type { Mention } from './mentions.ts';
 import {
@@ -34,6 +34,14 @@ export const sum = (values: number[]): number => values.reduce((total, value) =>
 
 export const isHarmful = ({ kind }: CatalogueItem): boolean =>
   HARMFUL_MATERIALS.includes(kind.material);
+
+export const isLastResort = ({ itemKey }: CatalogueItem): boolean =>
+  SUBSTANCES.some((substance) => itemKey === `other_${substance}`);
+
+export const scale = ({ item, probability }: Guess, factor: number): Guess => ({
+  item,
+  probability: probability * factor,
+});
 
 export function itemsOf({ terms }: Mention, catalogue: Catalogue): CatalogueItem[] {
   return [...new Set(terms.flatMap(({ itemKey }) => catalogue.get(itemKey) ?? []))];
@@ -107,10 +115,7 @@ function applySubstance(
   const share = lastResortShare(guess.item);
   const lastResort = substance && findLastResort(guess.item, substance, catalogue);
   if (!lastResort || share === 0) return [guess];
-  return [
-    { item: lastResort, probability: guess.probability * share },
-    { item: guess.item, probability: guess.probability * (1 - share) },
-  ];
+  return [scale({ ...guess, item: lastResort }, share), scale(guess, 1 - share)];
 }
 
 /** A kettle or a sofa goes to the same place whatever it is made of. */

@@ -1,6 +1,6 @@
 import type { Catalogue } from './catalogue.ts';
 import { foldWords } from './fold.ts';
-import { guessItems, isHarmful, itemsOf, sum, type Guess } from './guesses.ts';
+import { guessItems, isHarmful, isLastResort, itemsOf, scale, sum, type Guess } from './guesses.ts';
 import type { Lexicon } from './lexicon.ts';
 import { findClosestTerms, findMentions, type Mention } from './mentions.ts';
 import { findHead, qualifiersOf } from './phrases.ts';
@@ -64,17 +64,25 @@ function readWordByWord(text: string, lexicon: Lexicon, catalogue: Catalogue): R
   const totalWeight =
     sum(weighed.map(({ weight }) => weight)) + unknownWords.length * WEIGHT.unknownWord;
 
+  const guesses = weighed.flatMap(({ guesses, weight }) =>
+    guesses.map((guess) => scale(guess, weight / totalWeight)),
+  );
+
   return {
-    guesses: weighed.flatMap(({ guesses, weight }) =>
-      guesses.map(({ item, probability }) => ({
-        item,
-        probability: (probability * weight) / totalWeight,
-      })),
-    ),
+    guesses: doubtLastResorts(guesses, words),
     fit:
       sum(words.map((word) => word.text.length * certaintyOf(word))) /
       sum(words.map((word) => word.text.length)),
   };
+}
+
+/** "Paper" is paper, but an unknown "thermal paper" is as likely not to be. */
+function doubtLastResorts(guesses: Guess[], words: Word[]): Guess[] {
+  const saysMore =
+    words.filter(({ meaning }) => !meaning || meaning.role === 'substance').length > 1;
+  return guesses.map((guess) =>
+    saysMore && isLastResort(guess.item) ? scale(guess, CERTAINTY.lastResort) : guess,
+  );
 }
 
 const isDoubtful = ({ certainty }: Mention): boolean => certainty <= CERTAINTY.doubtfulTypo;

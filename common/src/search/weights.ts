@@ -11,6 +11,7 @@ export const CERTAINTY = {
   doubtfulCompound: 0.7,
   halfKnownCompound: 0.8,
   shortHead: 0.7,
+  lastResort: 0.6,
   doubtfulTypo: 0.55,
   likeness: 0.5,
   unknownContents: 0.5,

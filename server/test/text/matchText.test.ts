@@ -131,6 +131,10 @@ test('a pack with unknown contents left is unsure', () => {
   expect(identify('plastic sack, not empty').sure).toBe(false);
 });
 
+test('an unknown sort of a substance is unsure', () => {
+  expect(identify('xerographic paper')).toMatchObject({ itemKey: 'other_paper', sure: false });
+});
+
 test.each(['asdfgh', 'hello world', 'lorem ipsum dolor', '12345', '🙂🙃', 'where is it'])(
   '"%s" is none',
   (text) => {
