@@ -1,5 +1,4 @@
-// Hermes has no plural rules, and without them i18next silently picks the wrong form.
-import 'intl-pluralrules';
+import './pluralRules.ts';
 import type { Language } from '@binocle/common';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { STRINGS, type Strings } from './resources.ts';
