@@ -9,5 +9,13 @@ type Props = { size?: 'small' | 'large'; colour?: ColourName };
 export function Spinner({ size = 'small', colour = 'action' }: Props): ReactNode {
   const { t } = useTranslation();
   const color = useTheme().colours[colour];
-  return <ActivityIndicator aria-label={t('common.loading')} size={size} color={color} />;
+  // Unlike a View, the native spinner ignores aria-label.
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t('common.loading')}
+      size={size}
+      color={color}
+    />
+  );
 }
