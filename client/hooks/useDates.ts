@@ -26,7 +26,7 @@ export function useDates(): Dates {
   return {
     time,
     day: (isoTime) => day(isoTime, 'PPP'),
-    dayAndTime: (isoTime) => format(isoTime, 'PPp', { locale }),
+    dayAndTime: (isoTime) => `${day(isoTime, 'PPP')} · ${time(isoTime)}`,
     brief: (isoTime) => (daysAgo(isoTime) === 0 ? time(isoTime) : day(isoTime, 'P')),
   };
 }

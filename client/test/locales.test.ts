@@ -15,7 +15,7 @@ const placeholdersOf = (text) => (text.match(/{{.*?}}/g) ?? []).sort();
 function requiredIn(language) {
   const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
   return flatten(STRINGS.en).flatMap(([key, text]) => {
-    const isPlural = text.includes('{{count}}');
+    const isPlural = text.includes('{{count');
     const keys = isPlural ? forms.map((form) => key.replace(PLURAL_ENDING, `_${form}`)) : [key];
     return keys.map((requiredKey) => [requiredKey, placeholdersOf(text)]);
   });
@@ -44,4 +44,8 @@ test.each([
   i18n.addResources('lt', 'plurals', { form_one: 'one', form_few: 'few', form_other: 'other' });
 
   expect(i18n.t('plurals:form', { count })).toBe(form);
+});
+
+test('a count is written in the number format of its language', () => {
+  expect(createI18n('de').t('guide.itemCount', { count: 1179 })).toMatch(/^1\.179 /);
 });
