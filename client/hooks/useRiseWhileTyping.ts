@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, type RefObject } from 'react';
 import { Keyboard, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 /**
  * Scrolls a field to the top of its page while the keyboard is up, so that what stands under it
@@ -10,7 +11,11 @@ export function useRiseWhileTyping(
   scroller: RefObject<ScrollView | null>,
 ): (event: LayoutChangeEvent) => void {
   const top = useRef(0);
-  const rise = useCallback(() => scroller.current?.scrollTo({ y: top.current }), [scroller]);
+  const animated = !useReducedMotion();
+  const rise = useCallback(
+    () => scroller.current?.scrollTo({ y: top.current, animated }),
+    [scroller, animated],
+  );
 
   useFocusEffect(
     useCallback(() => {

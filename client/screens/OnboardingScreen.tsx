@@ -12,6 +12,7 @@ import { Text } from '../components/base/Text.tsx';
 import { LocateButton } from '../components/region/LocateButton.tsx';
 import { LanguageRow } from '../components/settings/LanguageRow.tsx';
 import { MAX_PAGE_WIDTH, RADIUS } from '../constants/theme.ts';
+import { useScreenRoom } from '../hooks/useScreenRoom.ts';
 import { themedStyles } from '../hooks/useTheme.ts';
 import type { ScreenProps } from '../navigation/routes.ts';
 
@@ -20,16 +21,19 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const isTall = useScreenRoom() === 'tall';
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="dark" />}
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.band}>
-          <LogoTile size={72} isOnBrand />
-          <Text role="heading" variant="display" colour="onBrand" maxFontSizeMultiplier={1.5}>
-            Binocle
-          </Text>
+          <View style={[styles.logo, !isTall && styles.logoInLine]}>
+            <LogoTile size={isTall ? 72 : 48} isOnBrand />
+            <Text role="heading" variant="display" colour="onBrand" maxFontSizeMultiplier={1.5}>
+              Binocle
+            </Text>
+          </View>
           <Text variant="row" colour="onBrand" style={styles.centred}>
             {t('onboarding.promise')}
           </Text>
@@ -66,9 +70,11 @@ const useStyles = themedStyles(({ colours }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 32,
-    paddingVertical: 24,
+    paddingHorizontal: 24,
+    paddingVertical: 16,
   },
+  logo: { alignItems: 'center', gap: 12 },
+  logoInLine: { flexDirection: 'row' },
   panel: {
     padding: 24,
     borderTopLeftRadius: RADIUS.panel,

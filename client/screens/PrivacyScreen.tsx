@@ -8,6 +8,7 @@ import { Notice } from '../components/base/Notice.tsx';
 import { Page, ScrollBody } from '../components/base/Page.tsx';
 import { Section } from '../components/base/Section.tsx';
 import { Text } from '../components/base/Text.tsx';
+import { useIsLargeText } from '../hooks/useIsLargeText.ts';
 import { WebLink } from '../components/base/WebLink.tsx';
 import { useDevice } from '../device/DeviceProvider.tsx';
 
@@ -24,6 +25,7 @@ const TOPICS = [
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { privacyPolicyUrl } = useDevice();
   return (
     <Page>
@@ -34,7 +36,7 @@ export function PrivacyScreen(): ReactNode {
           <RowGroup hasTiles>
             {TOPICS.map(({ topic, picture }) => (
               <View key={topic} accessible style={styles.topic}>
-                <IconTile name={picture} hue="info" />
+                {!isLargeText && <IconTile name={picture} hue="info" />}
                 <View style={styles.words}>
                   <Text variant="row">{t(`privacy.${topic}.title`)}</Text>
                   <Text variant="note" colour="inkSoft">

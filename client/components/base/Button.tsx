@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { ControlIconName } from '../../constants/icons.ts';
 import { MIN_TARGET, RADIUS, type ColourName } from '../../constants/theme.ts';
+import { useIsLargeText } from '../../hooks/useIsLargeText.ts';
 import { themedStyles } from '../../hooks/useTheme.ts';
 import { ControlIcon } from './Icons.tsx';
 import { Spinner } from './Spinner.tsx';
@@ -34,7 +35,9 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const ink = INKS[variant];
+  const picture = icon && !isLargeText && <ControlIcon name={icon} colour={ink} />;
   return (
     <Touchable
       aria-label={label}
@@ -42,7 +45,7 @@ export function Button({
       onPress={onPress}
       style={[styles.button, styles[variant], style]}
     >
-      {isBusy ? <Spinner colour={ink} /> : icon && <ControlIcon name={icon} colour={ink} />}
+      {isBusy ? <Spinner colour={ink} /> : picture}
       <Text variant={variant === 'main' ? 'section' : 'row'} colour={ink} style={styles.label}>
         {label}
       </Text>

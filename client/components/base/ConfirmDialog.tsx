@@ -56,6 +56,8 @@ const useStyles = themedStyles(({ colours }) => ({
     maxHeight: '90%',
     alignSelf: 'center',
     borderRadius: RADIUS.hero,
+    borderWidth: 1,
+    borderColor: colours.hairline,
     backgroundColor: colours.card,
   },
   scroller: { flexGrow: 0 },

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PictureName } from '../../constants/icons.ts';
+import { GUTTER } from '../../constants/theme.ts';
+import { FittedText } from './FittedText.tsx';
 import { Picture } from './Icons.tsx';
 import { Text } from './Text.tsx';
 
@@ -18,9 +20,15 @@ export function EmptyState({ picture, title, text, children }: Props): ReactNode
       <View style={styles.message}>
         <Picture name={picture} size={56} colour="inkSoft" />
         {title ? (
-          <Text role="heading" variant="section" style={styles.centred}>
+          <FittedText
+            role="heading"
+            variant="section"
+            growsFully
+            inset={2 * GUTTER}
+            style={styles.centred}
+          >
             {title}
-          </Text>
+          </FittedText>
         ) : null}
         <Text colour="inkSoft" style={styles.centred}>
           {text}
@@ -32,7 +40,7 @@ export function EmptyState({ picture, title, text, children }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingTop: 20, paddingBottom: 8 },
-  message: { alignItems: 'center', gap: 8, paddingHorizontal: 12, paddingBottom: 12 },
+  frame: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingVertical: 8 },
+  message: { alignItems: 'center', gap: 8, paddingBottom: 12 },
   centred: { alignSelf: 'stretch', textAlign: 'center' },
 });

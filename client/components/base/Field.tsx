@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import type { ControlIconName } from '../../constants/icons.ts';
 import { RADIUS, TYPE } from '../../constants/theme.ts';
 import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
+import { useIsLargeText } from '../../hooks/useIsLargeText.ts';
 import { themedStyles, useTheme } from '../../hooks/useTheme.ts';
 import { IconButton } from './IconButton.tsx';
 import { ControlIcon } from './Icons.tsx';
@@ -64,10 +65,11 @@ function Input({ label, icon, error, trailing, ...props }: InputProps): ReactNod
   const styles = useStyles();
   const { colours, dark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const shownIcon = useIsLargeText() ? undefined : icon;
 
   return (
     <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
-      {icon && <ControlIcon name={icon} colour="inkSoft" />}
+      {shownIcon && <ControlIcon name={shownIcon} colour="inkSoft" />}
       <TextInput
         aria-label={label}
         placeholderTextColor={colours.inkSoft}
@@ -75,7 +77,7 @@ function Input({ label, icon, error, trailing, ...props }: InputProps): ReactNod
         keyboardAppearance={dark ? 'dark' : 'light'}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, icon && styles.afterIcon, props.multiline && styles.multiline]}
+        style={[styles.input, shownIcon && styles.afterIcon, props.multiline && styles.multiline]}
         {...props}
       />
       {trailing}

@@ -8,13 +8,20 @@ const SMALLEST_SIZE = 16;
 /** Like the systems' own titles, a heading grows less than body text, or it would fill the page. */
 const MAX_GROWTH = 1.35;
 
-type Props = TextProps & { variant: TypeVariant; inset: number; children: string };
+type Props = TextProps & {
+  variant: TypeVariant;
+  inset: number;
+  /** For a small heading, which the text under it would otherwise outgrow. */
+  growsFully?: boolean;
+  children: string;
+};
 
 /** A heading that shrinks until its longest word fits, so "Wertstoffsammelstelle" stays whole. */
-export function FittedText({ inset, style, ...props }: Props): ReactNode {
+export function FittedText({ inset, growsFully, style, ...props }: Props): ReactNode {
   const { fontSize, lineHeight, letterSpacing } = TYPE[props.variant];
-  const restraint = Math.min(1, MAX_GROWTH / useWindowDimensions().fontScale);
-  const fitting = Math.max(useFittingFontSize(props.children, inset), SMALLEST_SIZE * restraint);
+  const { fontScale } = useWindowDimensions();
+  const restraint = growsFully ? 1 : Math.min(1, MAX_GROWTH / fontScale);
+  const fitting = Math.max(useFittingFontSize(props.children, inset), SMALLEST_SIZE / fontScale);
 
   const scale = Math.min(restraint, fitting / fontSize);
   const size = {

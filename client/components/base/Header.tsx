@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GUTTER, MIN_TARGET } from '../../constants/theme.ts';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { FittedText } from './FittedText.tsx';
 import { IconButton } from './IconButton.tsx';
-import { Text } from './Text.tsx';
 
 const GAP = 12;
+const TITLE_LETTER_WIDTH = 12;
 
 type Props = {
   title: string;
@@ -19,19 +19,23 @@ type Props = {
 export function Header({ title, caption, trailing }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const inset = 2 * GUTTER + (trailing ? 2 : 1) * (MIN_TARGET + GAP);
+  // A title that would wrap is set smaller, so that the header leaves the page its room.
+  const variant =
+    title.length * TITLE_LETTER_WIDTH * fontScale > width - inset ? 'section' : 'title';
 
   return (
     <View style={styles.header}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
       <View style={styles.words}>
-        <FittedText role="heading" variant="title" inset={inset}>
+        <FittedText role="heading" variant={variant} inset={inset}>
           {title}
         </FittedText>
         {caption ? (
-          <Text variant="caption" colour="inkSoft">
+          <FittedText variant="caption" colour="inkSoft" inset={inset}>
             {caption}
-          </Text>
+          </FittedText>
         ) : null}
       </View>
       {trailing}

@@ -1,31 +1,44 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PictureName } from '../../constants/icons.ts';
-import { RADIUS, type Hue } from '../../constants/theme.ts';
+import type { Look } from '../../constants/icons.ts';
+import { GUTTER, MIN_TARGET, RADIUS } from '../../constants/theme.ts';
 import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
+import { useIsLargeText } from '../../hooks/useIsLargeText.ts';
 import { useTheme } from '../../hooks/useTheme.ts';
-import { Picture } from './Icons.tsx';
+import { FittedText } from './FittedText.tsx';
+import { ControlIcon, Picture } from './Icons.tsx';
 import { Text } from './Text.tsx';
+import { Touchable } from './Touchable.tsx';
+
+const PADDING = 16;
 
 type Words = { title?: string; text: string };
+type Props = Words & Look & { action?: { label: string; onPress: () => void } };
 
-export function Notice({
-  hue,
-  picture,
-  title,
-  text,
-}: Words & { hue: Hue; picture: PictureName }): ReactNode {
+export function Notice({ hue, picture, title, text, action }: Props): ReactNode {
   const backgroundColor = useTheme().colours[`${hue}Wash`];
+  const isLargeText = useIsLargeText();
+
   return (
-    <View accessible style={[styles.notice, { backgroundColor }]}>
-      <Picture name={picture} size={20} colour={hue} />
-      <View style={styles.words}>
-        {title ? (
-          <Text variant="label" colour={hue}>
-            {title}
-          </Text>
-        ) : null}
-        <Text variant="note">{text}</Text>
+    <View style={[styles.notice, action && styles.withAction, { backgroundColor }]}>
+      {!isLargeText && <Picture name={picture} size={20} colour={hue} />}
+      <View style={styles.column}>
+        <View accessible style={styles.words}>
+          {title ? (
+            <FittedText variant="label" colour={hue} growsFully inset={2 * (GUTTER + PADDING)}>
+              {title}
+            </FittedText>
+          ) : null}
+          <Text variant="note">{text}</Text>
+        </View>
+        {action && (
+          <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
+            <Text variant="label" colour={hue} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+            <ControlIcon name="arrow-right" size={16} colour={hue} />
+          </Touchable>
+        )}
       </View>
     </View>
   );
@@ -38,6 +51,10 @@ export function ErrorNotice(words: Words): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 12, padding: 16, borderRadius: RADIUS.field },
-  words: { flex: 1, gap: 2 },
+  notice: { flexDirection: 'row', gap: 12, padding: PADDING, borderRadius: RADIUS.field },
+  withAction: { paddingBottom: 0 },
+  column: { flex: 1 },
+  words: { gap: 2 },
+  action: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  actionLabel: { flexShrink: 1 },
 });

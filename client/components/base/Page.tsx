@@ -1,8 +1,14 @@
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MAX_PAGE_WIDTH } from '../../constants/theme.ts';
-import { themedStyles } from '../../hooks/useTheme.ts';
+import { themedStyles, useTheme } from '../../hooks/useTheme.ts';
 
 /** Keeps a screen clear of the status bar and the keyboard. Its content scrolls under the home bar. */
 export function Page({ children }: { children: ReactNode }): ReactNode {
@@ -42,22 +48,29 @@ export function ScrollBody({
   );
 }
 
-/** The gutters and keyboard behaviour of whatever scrolls in a page. */
-export function useScrollProps(): Pick<
+type ScrollProps = { style: ViewStyle } & Pick<
   ScrollViewProps,
-  'contentContainerStyle' | 'keyboardShouldPersistTaps'
-> {
+  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'onScroll' | 'scrollEventThrottle'
+>;
+
+/** For whatever scrolls in a page: gutters, and a hairline along the edge that it passes under. */
+export function useScrollProps(): ScrollProps {
   const { bottom } = useSafeAreaInsets();
+  const { hairline } = useTheme().colours;
+  const [isScrolled, setIsScrolled] = useState(false);
   return {
-    contentContainerStyle: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: bottom + 24 },
+    style: { borderTopWidth: 1, borderTopColor: isScrolled ? hairline : 'transparent' },
+    contentContainerStyle: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: bottom + 24 },
     keyboardShouldPersistTaps: 'handled',
+    onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0),
+    scrollEventThrottle: 16,
   };
 }
 
 const useStyles = themedStyles(({ colours }) => ({
   page: { flex: 1, backgroundColor: colours.canvas },
   column: { flex: 1, width: '100%', maxWidth: MAX_PAGE_WIDTH, alignSelf: 'center' },
-  pinned: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8 },
+  pinned: { gap: 12, paddingHorizontal: GUTTER, paddingVertical: 8 },
   footer: {
     gap: 12,
     paddingHorizontal: GUTTER,

@@ -1,17 +1,24 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ControlIconName } from '../../constants/icons.ts';
-import type { ColourName } from '../../constants/theme.ts';
+import { GUTTER, type ColourName } from '../../constants/theme.ts';
+import { useIsLargeText } from '../../hooks/useIsLargeText.ts';
+import { FittedText } from './FittedText.tsx';
 import { ControlIcon } from './Icons.tsx';
 import { Caption, Text } from './Text.tsx';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
+
+const PADDING = 16;
 
 export type RowProps = Omit<TouchableProps, 'children'> & {
   title: string;
   titleColour?: ColourName;
   caption?: string | null;
+  /** A picture. Like the chevron, it gives way to large text. */
   leading?: ReactNode;
   endIcon?: ControlIconName | null;
+  /** Shown last, across the whole row. */
+  footnote?: string | null;
   /** Shown under the title. */
   children?: ReactNode;
 };
@@ -22,21 +29,32 @@ export function Row({
   caption,
   leading,
   endIcon = 'chevron-right',
+  footnote,
   children,
   style,
   ...props
 }: RowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const icon = isLargeText && endIcon === 'chevron-right' ? null : endIcon;
+
   return (
     <Touchable style={[styles.row, style]} {...props}>
-      {leading}
-      <View style={styles.words}>
-        <Text variant="row" colour={titleColour}>
-          {title}
-        </Text>
-        <Caption text={caption} />
-        {children}
+      <View style={styles.line}>
+        {!isLargeText && leading}
+        <View style={styles.words}>
+          <FittedText variant="row" colour={titleColour} growsFully inset={2 * (GUTTER + PADDING)}>
+            {title}
+          </FittedText>
+          <Caption text={caption} />
+          {children}
+        </View>
+        {icon && <ControlIcon name={icon} colour={titleColour ?? 'inkSoft'} />}
       </View>
-      {endIcon && <ControlIcon name={endIcon} colour={titleColour ?? 'inkSoft'} />}
+      {footnote ? (
+        <Text variant="caption" colour="inkSoft">
+          {footnote}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
@@ -57,11 +75,11 @@ export function ChoiceRow({ isChosen, ...props }: RowProps & { isChosen: boolean
 const styles = StyleSheet.create({
   row: {
     minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 16,
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: PADDING,
     paddingVertical: 12,
   },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1 },
 });

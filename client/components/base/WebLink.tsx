@@ -17,6 +17,19 @@ type Props = {
 };
 
 export function WebLink({ label, url, caption }: Props): ReactNode {
+  return (
+    <LinkArea url={url}>
+      <Caption text={caption} />
+      <Text variant="label" colour="action">
+        {label}&nbsp;
+        <ControlIcon name="external-link" size={14} colour="action" />
+      </Text>
+    </LinkArea>
+  );
+}
+
+/** Whatever it holds opens a website. */
+export function LinkArea({ url, children }: { url: string; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { links } = useDevice();
   const opening = useMutation({ mutationFn: () => links.openWebsite(url) });
@@ -24,15 +37,13 @@ export function WebLink({ label, url, caption }: Props): ReactNode {
   return (
     <>
       <Touchable role="link" onPress={() => opening.mutate()} style={styles.link}>
-        <Caption text={caption} />
-        <Text variant="label" colour="action">
-          {label}&nbsp;
-          <ControlIcon name="external-link" size={14} colour="action" />
-        </Text>
+        {children}
       </Touchable>
       {opening.isError && <ErrorNotice text={t('common.linkFailed', { url })} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ link: { minHeight: MIN_TARGET, gap: 2 } });
+const styles = StyleSheet.create({
+  link: { minHeight: MIN_TARGET, justifyContent: 'center', gap: 2 },
+});

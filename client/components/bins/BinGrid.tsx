@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { cardSurface, GUTTER, TYPE } from '../../constants/theme.ts';
 import { useFittingFontSize } from '../../hooks/useFittingFontSize.ts';
 import { themedStyles } from '../../hooks/useTheme.ts';
+import { FittedText } from '../base/FittedText.tsx';
 import { Picture } from '../base/Icons.tsx';
 import { Text } from '../base/Text.tsx';
 import { Touchable } from '../base/Touchable.tsx';
-import { BinTile } from './BinTile.tsx';
+import { BIN_TILE_SIZE, BinTile } from './BinTile.tsx';
 
 const SPACE = 12;
 const INSET = 2 * GUTTER + 5 * SPACE;
@@ -38,7 +39,9 @@ export function BinGrid({ bins, chosenId, onPress }: Props): ReactNode {
         >
           <BinTile bin={bin} />
           <View style={styles.words}>
-            <Text variant="label">{bin.localName}</Text>
+            <FittedText variant="label" growsFully inset={INSET + BIN_TILE_SIZE}>
+              {bin.localName}
+            </FittedText>
             <Text variant="caption" colour="inkSoft">
               {t(`category.${bin.categoryId}`)}
             </Text>

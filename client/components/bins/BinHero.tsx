@@ -7,7 +7,6 @@ import { CATEGORY_PICTURES, type PictureName } from '../../constants/icons.ts';
 import { GUTTER, RADIUS } from '../../constants/theme.ts';
 import { useBinColours } from '../../hooks/useBinColours.ts';
 import { FittedText } from '../base/FittedText.tsx';
-import { Text } from '../base/Text.tsx';
 
 const PADDING = 24;
 const INSET = 2 * (GUTTER + PADDING);
@@ -54,9 +53,9 @@ function Fact({
   return (
     <View style={styles.line}>
       <Ionicons aria-hidden name={picture} size={16} color={ink} />
-      <Text variant="label" style={[styles.words, { color: ink }]}>
+      <FittedText variant="label" inset={INSET + ICON_SIZE} style={[styles.words, { color: ink }]}>
         {text}
-      </Text>
+      </FittedText>
     </View>
   );
 }

@@ -6,6 +6,8 @@ import { CATEGORY_PICTURES } from '../../constants/icons.ts';
 import { RADIUS } from '../../constants/theme.ts';
 import { useBinColours } from '../../hooks/useBinColours.ts';
 
+export const BIN_TILE_SIZE = 48;
+
 /** The category's icon on the bin's colour. The bin's name must stand beside it. */
 export function BinTile({ bin }: { bin: Pick<Bin, 'colourHex' | 'categoryId'> }): ReactNode {
   const { fill, ink } = useBinColours(bin.colourHex);
@@ -18,8 +20,8 @@ export function BinTile({ bin }: { bin: Pick<Bin, 'colourHex' | 'categoryId'> })
 
 const styles = StyleSheet.create({
   tile: {
-    width: 48,
-    height: 48,
+    width: BIN_TILE_SIZE,
+    height: BIN_TILE_SIZE,
     borderRadius: RADIUS.tile,
     alignItems: 'center',
     justifyContent: 'center',

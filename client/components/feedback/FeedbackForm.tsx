@@ -7,6 +7,7 @@ import { useDevice } from '../../device/DeviceProvider.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useRiseWhileTyping } from '../../hooks/useRiseWhileTyping.ts';
 import { useRuleSet } from '../../hooks/useRuleSet.ts';
+import { useScreenRoom } from '../../hooks/useScreenRoom.ts';
 import type { Objection } from '../../services/feedbackService.ts';
 import { Button } from '../base/Button.tsx';
 import { ConfirmDialog } from '../base/ConfirmDialog.tsx';
@@ -32,6 +33,7 @@ export function FeedbackForm({ ruleSetId, isSending, hasFailed, onSend }: Props)
   const { ruleSet, error } = useRuleSet(ruleSetId);
   const scroller = useRef<ScrollView>(null);
   const onNoteLayout = useRiseWhileTyping(scroller);
+  const isCramped = useScreenRoom() === 'cramped';
 
   const [suggestedBin, setSuggestedBin] = useState<Bin | null>(null);
   const [note, setNote] = useState('');
@@ -42,6 +44,18 @@ export function FeedbackForm({ ruleSetId, isSending, hasFailed, onSend }: Props)
     haptic('choice');
     setSuggestedBin(bin.id === suggestedBin?.id ? null : bin);
   }
+
+  const send = (
+    <Section>
+      {hasFailed && <ErrorNotice text={t('common.saveFailed')} />}
+      <Button
+        icon="send"
+        label={t('feedback.send')}
+        isBusy={isSending}
+        onPress={() => onSend({ suggestedBin, note })}
+      />
+    </Section>
+  );
 
   return (
     <>
@@ -67,26 +81,19 @@ export function FeedbackForm({ ruleSetId, isSending, hasFailed, onSend }: Props)
             value={note}
             onChangeText={setNote}
           />
-          <View style={styles.footnotes}>
+          <View style={isCramped ? styles.stacked : styles.sideBySide}>
             <Text variant="caption" colour="inkSoft" style={styles.privacy}>
               {t('feedback.privacy')}
             </Text>
-            <Text variant="caption" colour="inkSoft">
+            <Text variant="caption" colour="inkSoft" style={styles.count}>
               {t('feedback.noteCount', { length: note.length, max: NOTE_MAX_LENGTH })}
             </Text>
           </View>
         </View>
+        {isCramped && send}
       </ScrollBody>
 
-      <Footer>
-        {hasFailed && <ErrorNotice text={t('common.saveFailed')} />}
-        <Button
-          icon="send"
-          label={t('feedback.send')}
-          isBusy={isSending}
-          onPress={() => onSend({ suggestedBin, note })}
-        />
-      </Footer>
+      {!isCramped && <Footer>{send}</Footer>}
 
       {leaving && (
         <ConfirmDialog
@@ -101,6 +108,8 @@ export function FeedbackForm({ ruleSetId, isSending, hasFailed, onSend }: Props)
 
 const styles = StyleSheet.create({
   note: { gap: 8 },
-  footnotes: { flexDirection: 'row', gap: 16 },
-  privacy: { flex: 1 },
+  sideBySide: { flexDirection: 'row', justifyContent: 'space-between', gap: 16 },
+  stacked: { flexDirection: 'column-reverse', gap: 8 },
+  privacy: { flexShrink: 1 },
+  count: { flexShrink: 0 },
 });

@@ -1,13 +1,10 @@
 import { binForRule, type Bin, type ItemRule, type RuleSet } from '@binocle/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem.ts';
 import { Row } from '../base/Row.tsx';
 import { BinBadge } from '../bins/BinBadge.tsx';
-
-/** With larger text, a bin's name needs the chevron's room. */
-const MAX_FONT_SCALE_WITH_CHEVRON = 1.3;
 
 type Props = { rule: ItemRule; ruleSet: RuleSet; exceptionBin?: Bin; leading?: ReactNode };
 
@@ -15,7 +12,6 @@ type Props = { rule: ItemRule; ruleSet: RuleSet; exceptionBin?: Bin; leading?: R
 export function ItemRow({ rule, ruleSet, exceptionBin, leading }: Props): ReactNode {
   const { t } = useTranslation();
   const openItem = useOpenItem(ruleSet);
-  const { fontScale } = useWindowDimensions();
   const bin = exceptionBin ?? binForRule(ruleSet, rule);
 
   return (
@@ -23,7 +19,6 @@ export function ItemRow({ rule, ruleSet, exceptionBin, leading }: Props): ReactN
       aria-label={t('answer.announcement', { item: rule.name, bin: bin.localName })}
       leading={leading}
       title={rule.name}
-      endIcon={fontScale > MAX_FONT_SCALE_WITH_CHEVRON ? null : 'chevron-right'}
       onPress={() => openItem(rule)}
     >
       <View style={styles.badge}>

@@ -5,12 +5,12 @@ import { GUTTER, RADIUS } from '../../constants/theme.ts';
 import { themedStyles } from '../../hooks/useTheme.ts';
 import { FittedText } from '../base/FittedText.tsx';
 import { Picture } from '../base/Icons.tsx';
-import { Text } from '../base/Text.tsx';
 import { Touchable } from '../base/Touchable.tsx';
 
 const PADDING = 24;
 const LENS_SIZE = 80;
 const GAP = 12;
+const INSET = 2 * (GUTTER + PADDING) + LENS_SIZE + GAP;
 
 export function CameraHero({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -19,14 +19,10 @@ export function CameraHero({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <Touchable aria-label={t('common.takePhoto')} onPress={onPress} style={styles.hero}>
       <View style={styles.words}>
-        <Text variant="row" colour="onBrand">
+        <FittedText variant="row" colour="onBrand" inset={INSET}>
           {t('home.question')}
-        </Text>
-        <FittedText
-          variant="display"
-          colour="onBrand"
-          inset={2 * (GUTTER + PADDING) + LENS_SIZE + GAP}
-        >
+        </FittedText>
+        <FittedText variant="display" colour="onBrand" inset={INSET}>
           {t('common.takePhoto')}
         </FittedText>
       </View>

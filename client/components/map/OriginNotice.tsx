@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDevice } from '../../device/DeviceProvider.tsx';
 import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import type { DropOffSearch } from '../../hooks/useDropOffSearch.ts';
-import { Button } from '../base/Button.tsx';
 import { Notice } from '../base/Notice.tsx';
 
 /** Says why the user's position is not used, or that the region's rules do not reach this far. */
@@ -15,29 +13,24 @@ export function OriginNotice({ search: { origin, region } }: { search: DropOffSe
   useAnnouncement(problem);
 
   if (problem) {
+    const openSettings = { label: t('capture.openSettings'), onPress: links.openSystemSettings };
     return (
-      <View>
-        <Notice hue="caution" picture="navigate-outline" text={problem} />
-        {origin.problem === 'denied' && (
-          <Button
-            variant="quiet"
-            label={t('capture.openSettings')}
-            onPress={links.openSystemSettings}
-          />
-        )}
-      </View>
+      <Notice
+        hue="caution"
+        picture="navigate-outline"
+        text={problem}
+        action={origin.problem === 'denied' ? openSettings : undefined}
+      />
     );
   }
 
   if (!origin.isFarFromRegion) return null;
   return (
-    <View>
-      <Notice hue="caution" picture="compass-outline" text={t('map.farAway')} />
-      <Button
-        variant="quiet"
-        label={t('map.showRegion', { region: region.name })}
-        onPress={origin.moveToRegion}
-      />
-    </View>
+    <Notice
+      hue="caution"
+      picture="compass-outline"
+      text={t('map.farAway')}
+      action={{ label: t('map.showRegion', { region: region.name }), onPress: origin.moveToRegion }}
+    />
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { usePlaceWords } from '../../hooks/usePlaceWords.ts';
 import { themedStyles, useTheme } from '../../hooks/useTheme.ts';
 import type { Place } from '../../utils/places.ts';
@@ -9,21 +8,16 @@ import { Row } from '../base/Row.tsx';
 import { Text } from '../base/Text.tsx';
 import { BinTile } from '../bins/BinTile.tsx';
 
-/** From here on, the name needs the room that the tile and the chevron take. */
-const LARGE_TEXT_SCALE = 1.5;
-
 export function PlaceRow({ place, onPress }: { place: Place; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const styles = useStyles();
   const words = usePlaceWords();
-  const hasIcons = useWindowDimensions().fontScale < LARGE_TEXT_SCALE;
 
   return (
     <Row
       title={words.name(place)}
-      endIcon={hasIcons ? 'chevron-right' : null}
-      leading={hasIcons && <BinTile bin={place.look} />}
+      leading={<BinTile bin={place.look} />}
       onPress={onPress}
       style={styles.row}
     >
