@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Alternatives } from '../components/answer/Alternatives.tsx';
 import { AnswerActions } from '../components/answer/AnswerActions.tsx';
+import { AnswerBody } from '../components/answer/AnswerBody.tsx';
 import { AnswerDetails } from '../components/answer/AnswerDetails.tsx';
 import { UnsureNotice } from '../components/answer/UnsureNotice.tsx';
 import { Header } from '../components/base/Header.tsx';
 import { Notice } from '../components/base/Notice.tsx';
-import { Page, ScrollBody } from '../components/base/Page.tsx';
+import { Page } from '../components/base/Page.tsx';
 import { Pending } from '../components/base/Pending.tsx';
-import { Section } from '../components/base/Section.tsx';
 import { DoubtBadge } from '../components/history/DoubtBadge.tsx';
 import { Thumbnail } from '../components/history/Thumbnail.tsx';
 import { useAnnouncement } from '../hooks/useAnnouncement.ts';
@@ -48,25 +48,22 @@ function ScanPage({ scan, fresh }: { scan: Scan; fresh: Routes['Answer']['fresh'
         caption={fresh ? undefined : dates.dayAndTime(scan.createdAt)}
         trailing={scan.thumbnailPath && <Thumbnail fileName={scan.thumbnailPath} />}
       />
-      <ScrollBody ref={scroller}>
-        <Section>
-          <DoubtBadge disputed={scan.disputed} unsure={isUnsure(answer)} />
-          <AnswerDetails answer={answer}>
-            {fresh?.isSaved === false && (
-              <Notice hue="danger" picture="alert-circle-outline" text={t('answer.notSaved')} />
-            )}
-            {isUnsure(answer) && <UnsureNotice scan={scan} isFresh={Boolean(fresh)} />}
-            {fresh && (
-              <Alternatives
-                scan={scan}
-                candidates={fresh.candidates}
-                onCorrected={() => scroller.current?.scrollTo({ y: 0 })}
-              />
-            )}
-          </AnswerDetails>
-          <AnswerActions scan={scan} />
-        </Section>
-      </ScrollBody>
+      <AnswerBody answer={answer} otherActions={<AnswerActions scan={scan} />} scroller={scroller}>
+        <DoubtBadge disputed={scan.disputed} unsure={isUnsure(answer)} />
+        <AnswerDetails answer={answer}>
+          {fresh?.isSaved === false && (
+            <Notice hue="danger" picture="alert-circle-outline" text={t('answer.notSaved')} />
+          )}
+          {isUnsure(answer) && <UnsureNotice scan={scan} isFresh={Boolean(fresh)} />}
+          {fresh && (
+            <Alternatives
+              scan={scan}
+              candidates={fresh.candidates}
+              onCorrected={() => scroller.current?.scrollTo({ y: 0, animated: false })}
+            />
+          )}
+        </AnswerDetails>
+      </AnswerBody>
     </Page>
   );
 }

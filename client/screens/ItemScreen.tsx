@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { AnswerBody } from '../components/answer/AnswerBody.tsx';
 import { AnswerDetails } from '../components/answer/AnswerDetails.tsx';
 import { Header } from '../components/base/Header.tsx';
-import { Page, ScrollBody } from '../components/base/Page.tsx';
-import { FindDropOffButton } from '../components/map/FindDropOffButton.tsx';
+import { Page } from '../components/base/Page.tsx';
 import type { ScreenProps } from '../navigation/routes.ts';
 
 export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
@@ -10,10 +10,9 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactNode {
   return (
     <Page>
       <Header title={answer.itemName} />
-      <ScrollBody>
+      <AnswerBody answer={answer}>
         <AnswerDetails answer={answer} />
-        <FindDropOffButton answer={answer} />
-      </ScrollBody>
+      </AnswerBody>
     </Page>
   );
 }

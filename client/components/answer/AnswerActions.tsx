@@ -3,13 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MIN_TARGET } from '../../constants/theme.ts';
 import { useDevice } from '../../device/DeviceProvider.tsx';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import type { Scan } from '../../storage/scanTable.ts';
 import { Button } from '../base/Button.tsx';
 import { ErrorNotice } from '../base/Notice.tsx';
-import { Section } from '../base/Section.tsx';
-import { FindDropOffButton } from '../map/FindDropOffButton.tsx';
 
 export function AnswerActions({ scan }: { scan: Scan }): ReactNode {
   const { t } = useTranslation();
@@ -18,8 +17,7 @@ export function AnswerActions({ scan }: { scan: Scan }): ReactNode {
   const sharing = useMutation({ mutationFn: () => share(toShareText(scan.answer)) });
 
   return (
-    <Section>
-      <FindDropOffButton answer={scan.answer} />
+    <>
       {sharing.isError && <ErrorNotice text={t('answer.shareFailed')} />}
       <View style={styles.pair}>
         <Button
@@ -37,11 +35,11 @@ export function AnswerActions({ scan }: { scan: Scan }): ReactNode {
           style={styles.half}
         />
       </View>
-    </Section>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  half: { flexGrow: 1, minWidth: '45%' },
+  half: { flexGrow: 1, minWidth: '45%', minHeight: MIN_TARGET },
 });

@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { Section } from '../base/Section.tsx';
 import { BinHero } from '../bins/BinHero.tsx';
 import { BinCaveats } from './BinCaveats.tsx';
-import { Provenance } from './Provenance.tsx';
 import { TipsCard } from './TipsCard.tsx';
 import { WhyCard } from './WhyCard.tsx';
 
 type Props = {
   answer: Answer;
-  /** Any doubt about the answer. It stands between the bin and the reason. */
+  /** Any doubt about the answer. It comes before details that hold only if the item is right. */
   children?: ReactNode;
 };
 
@@ -19,10 +18,9 @@ export function AnswerDetails({ answer, children }: Props): ReactNode {
   return (
     <Section>
       <BinHero bin={bin} categoryId={answer.categoryId} regionName={answer.regionName} />
-      <BinCaveats bin={bin} exceptions={answer.exceptions} />
       {children}
-      <Provenance bin={bin} authority={answer.authority} />
-      <WhyCard reason={answer.reason} />
+      <BinCaveats bin={bin} exceptions={answer.exceptions} />
+      <WhyCard answer={answer} />
       <TipsCard tips={answer.tips} />
     </Section>
   );

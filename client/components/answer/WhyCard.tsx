@@ -1,16 +1,18 @@
+import type { Answer } from '@binocle/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../base/Card.tsx';
 import { Text } from '../base/Text.tsx';
+import { Provenance } from './Provenance.tsx';
 
-export function WhyCard({ reason }: { reason: string }): ReactNode {
+export function WhyCard({ answer }: { answer: Answer }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card>
+    <Card foot={<Provenance bin={answer.bin} authority={answer.authority} />}>
       <Text role="heading" variant="section">
         {t('answer.why')}
       </Text>
-      <Text>{reason}</Text>
+      <Text>{answer.reason}</Text>
     </Card>
   );
 }

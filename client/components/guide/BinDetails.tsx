@@ -5,13 +5,13 @@ import { useItemNames } from '../../hooks/useItemNames.ts';
 import { useOpenItem } from '../../hooks/useOpenItem.ts';
 import { useOpenSelection } from '../../hooks/useOpenSelection.ts';
 import { useRegion } from '../../hooks/useSettings.ts';
-import { BinCaveats } from '../answer/BinCaveats.tsx';
 import { Provenance } from '../answer/Provenance.tsx';
-import { RowGroup } from '../base/Card.tsx';
+import { Card, RowGroup } from '../base/Card.tsx';
 import { Picture } from '../base/Icons.tsx';
 import { ScrollBody } from '../base/Page.tsx';
 import { Row } from '../base/Row.tsx';
 import { Section } from '../base/Section.tsx';
+import { Text } from '../base/Text.tsx';
 import { BinHero } from '../bins/BinHero.tsx';
 import { Examples } from './Examples.tsx';
 import { ItemRow } from './ItemRow.tsx';
@@ -31,8 +31,9 @@ export function BinDetails({ bin, ruleSet }: { bin: Bin; ruleSet: RuleSet }): Re
     <ScrollBody>
       <Section>
         <BinHero bin={bin} categoryId={bin.categoryId} regionName={region.name} />
-        <BinCaveats bin={bin} exceptions={[]} />
-        <Provenance bin={bin} authority={ruleSet.authority} />
+        <Card foot={<Provenance bin={bin} authority={ruleSet.authority} />}>
+          {bin.note ? <Text>{bin.note}</Text> : null}
+        </Card>
       </Section>
       <Examples bin={bin} title={t('guide.bin.takes')} rules={items}>
         {(rule) => (

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { Button } from '../base/Button.tsx';
 
-/** Shows nothing for an item that is collected from home. */
 export function FindDropOffButton({ answer }: { answer: Answer }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
-  if (!answer.bin.requiresDropoff) return null;
   return (
     <Button
       icon="map-pin"
