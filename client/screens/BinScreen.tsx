@@ -8,7 +8,7 @@ export function BinScreen({ route }: ScreenProps<'Bin'>): ReactNode {
   const { t } = useTranslation();
   const { bin } = route.params;
   return (
-    <GuidePage title={t('guide.title')} caption={bin.localName}>
+    <GuidePage title={bin.localName} caption={t('guide.title')}>
       {(ruleSet) => <BinDetails bin={bin} ruleSet={ruleSet} />}
     </GuidePage>
   );

@@ -1,4 +1,4 @@
-import type { Difference } from '@binocle/common';
+import type { Bin, Difference } from '@binocle/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,55 +7,63 @@ import { themedStyles } from '../../hooks/useTheme.ts';
 import { FittedText } from '../base/FittedText.tsx';
 import { ControlIcon } from '../base/Icons.tsx';
 import { Text } from '../base/Text.tsx';
-import { BinBadge } from '../bins/BinBadge.tsx';
-import { BinTile } from '../bins/BinTile.tsx';
+import { BIN_TILE_SIZE, BinTile } from '../bins/BinTile.tsx';
 
 const PADDING = 16;
-const TILE_AND_GAP = 60;
-const INSET = 2 * (GUTTER + PADDING) + TILE_AND_GAP;
+const GAP = 12;
+const INSET = 2 * (GUTTER + PADDING) + BIN_TILE_SIZE + GAP;
 
-type Props = { difference: Difference; there: string; here: string };
+type Props = { difference: Difference; there: string };
 
-/** The known bin small and the new one large, with its category for those who cannot read its name. */
-export function BinChange({ difference, there, here }: Props): ReactNode {
+/** From the known bin down to the new one, with its category for those who cannot read its name. */
+export function BinChange({ difference, there }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { binThere, binHere } = difference;
 
   return (
     <View accessible role="heading" style={styles.change}>
-      <View style={styles.place}>
+      <BinLine bin={binThere}>
         <Text variant="caption" colour="inkSoft">
           {there}
         </Text>
-        <View style={styles.known}>
-          <BinBadge bin={binThere} />
-          <ControlIcon name="corner-right-down" size={16} colour="inkSoft" />
-        </View>
+        <FittedText variant="row" colour="inkSoft" growsFully inset={INSET}>
+          {binThere.localName}
+        </FittedText>
+      </BinLine>
+      <View style={styles.arrow}>
+        <ControlIcon name="arrow-down" />
       </View>
-      <View style={styles.line}>
-        <View style={styles.words}>
-          <Text variant="caption" colour="inkSoft">
-            {here}
-          </Text>
-          <FittedText variant="section" inset={INSET}>
-            {binHere.localName}
-          </FittedText>
-          <Text variant="caption">
-            {t(`category.${binHere.categoryId}`)}
-            {' · '}
-            {t(binHere.requiresDropoff ? 'answer.brought' : 'answer.collected')}
-          </Text>
-        </View>
-        <BinTile bin={binHere} />
-      </View>
+      <BinLine bin={binHere}>
+        <Text variant="badge" colour="action">
+          {t('guide.differences.here')}
+        </Text>
+        <FittedText variant="section" growsFully inset={INSET}>
+          {binHere.localName}
+        </FittedText>
+        <Text variant="caption" colour="inkSoft">
+          {t(`category.${binHere.categoryId}`)}
+          {' · '}
+          {t(binHere.requiresDropoff ? 'answer.brought' : 'answer.collected')}
+        </Text>
+      </BinLine>
+    </View>
+  );
+}
+
+function BinLine({ bin, children }: { bin: Bin; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <BinTile bin={bin} />
+      <View style={styles.words}>{children}</View>
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colours }) => ({
   change: {
-    gap: 12,
+    gap: 4,
     padding: PADDING,
     // It covers the top padding of its card.
     marginTop: -4,
@@ -63,8 +71,7 @@ const useStyles = themedStyles(({ colours }) => ({
     borderTopRightRadius: RADIUS.hero - 1,
     backgroundColor: colours.well,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  place: { gap: 4 },
-  known: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
-  words: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', gap: GAP },
+  arrow: { width: BIN_TILE_SIZE, alignItems: 'center' },
+  words: { flex: 1, justifyContent: 'center' },
 }));

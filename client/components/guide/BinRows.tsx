@@ -1,14 +1,12 @@
 import { listCategories, type Bin, type RuleSet } from '@binocle/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { GUTTER, TYPE } from '../../constants/theme.ts';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
 import { useFittingFontSize } from '../../hooks/useFittingFontSize.ts';
 import { RowGroup } from '../base/Card.tsx';
 import { Row } from '../base/Row.tsx';
 import { Section } from '../base/Section.tsx';
-import { Text } from '../base/Text.tsx';
 import { BinTile } from '../bins/BinTile.tsx';
 
 /** A row's padding, tile and chevron. */
@@ -16,7 +14,6 @@ const BESIDE_NAME = 124;
 
 type Props = { title: string; bins: Bin[]; ruleSet: RuleSet };
 
-/** A long note is cut short here, and stands whole on the bin's page. */
 export function BinRows({ title, bins, ruleSet }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -37,19 +34,12 @@ export function BinRows({ title, bins, ruleSet }: Props): ReactNode {
             leading={<BinTile bin={bin} />}
             title={bin.localName}
             caption={categoriesOf(bin).join(' · ')}
+            footnote={bin.note}
             endIcon={fitsChevron ? 'chevron-right' : null}
             onPress={() => navigation.navigate('Bin', { bin })}
-          >
-            {bin.note ? (
-              <Text variant="caption" colour="inkSoft" numberOfLines={2} style={styles.note}>
-                {bin.note}
-              </Text>
-            ) : null}
-          </Row>
+          />
         ))}
       </RowGroup>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ note: { marginTop: 4 } });

@@ -37,7 +37,7 @@ export function DifferenceCard({ difference, other, ruleSet }: Props): ReactNode
 
   return (
     <RowGroup>
-      <BinChange difference={difference} {...places} />
+      <BinChange difference={difference} there={other.name} />
       {(isWhole ? kinds : kinds.slice(0, KINDS_AT_FIRST)).map((rules) => {
         const [commonest, ...others] = rules;
         const items = nameItems(rules);

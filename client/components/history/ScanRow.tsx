@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import { cardSurface } from '../../constants/theme.ts';
 import { useAppNavigation } from '../../hooks/useAppNavigation.ts';
+import { useIsLargeText } from '../../hooks/useIsLargeText.ts';
 import { themedStyles } from '../../hooks/useTheme.ts';
 import type { ScanSummary } from '../../storage/scanTable.ts';
 import { Text } from '../base/Text.tsx';
 import { Touchable } from '../base/Touchable.tsx';
 import { BinBadge } from '../bins/BinBadge.tsx';
+import { BinTile } from '../bins/BinTile.tsx';
 import { DoubtBadge } from './DoubtBadge.tsx';
 import { Thumbnail } from './Thumbnail.tsx';
 
@@ -17,6 +19,12 @@ type Props = AccessibilityProps & { scan: ScanSummary; when: string };
 export function ScanRow({ scan, when, ...props }: Props): ReactNode {
   const navigation = useAppNavigation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const picture = scan.thumbnailPath ? (
+    <Thumbnail fileName={scan.thumbnailPath} />
+  ) : (
+    <BinTile bin={scan} />
+  );
 
   return (
     <Touchable
@@ -24,7 +32,7 @@ export function ScanRow({ scan, when, ...props }: Props): ReactNode {
       style={styles.row}
       {...props}
     >
-      <Thumbnail fileName={scan.thumbnailPath} />
+      {!isLargeText && picture}
       <View style={styles.words}>
         <View style={styles.heading}>
           <Text variant="row" style={styles.name}>
