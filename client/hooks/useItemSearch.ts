@@ -8,13 +8,14 @@ const FIRST_PAINT_MS = 200;
 export function useItemSearch(ruleSet: RuleSet | null): ItemSearch | undefined {
   return useQuery({
     queryKey: ['itemSearch', ruleSet?.id, ruleSet?.language, ruleSet?.version],
-    queryFn: ruleSet ? () => indexAfterFirstPaint(ruleSet) : skipToken,
+    queryFn: ruleSet ? ({ signal }) => indexAfterFirstPaint(ruleSet, signal) : skipToken,
     staleTime: Infinity,
     gcTime: 0,
   }).data;
 }
 
-async function indexAfterFirstPaint(ruleSet: RuleSet): Promise<ItemSearch> {
+async function indexAfterFirstPaint(ruleSet: RuleSet, signal: AbortSignal): Promise<ItemSearch> {
   await new Promise((resolve) => setTimeout(resolve, FIRST_PAINT_MS));
+  if (signal.aborted) throw new Error('No screen needs this index any more.');
   return createItemSearch(ruleSet);
 }
