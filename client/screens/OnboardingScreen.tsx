@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/base/Button.tsx';
 import { RowGroup } from '../components/base/Card.tsx';
+import { FittedText } from '../components/base/FittedText.tsx';
 import { LogoTile } from '../components/base/LogoTile.tsx';
 import { Section } from '../components/base/Section.tsx';
 import { Text } from '../components/base/Text.tsx';
@@ -15,6 +16,9 @@ import { MAX_PAGE_WIDTH, RADIUS } from '../constants/theme.ts';
 import { useScreenRoom } from '../hooks/useScreenRoom.ts';
 import { themedStyles } from '../hooks/useTheme.ts';
 import type { ScreenProps } from '../navigation/routes.ts';
+
+/** The band's padding, and the logo where it stands beside the name. */
+const NAME_INSET = 108;
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
   const { t } = useTranslation();
@@ -30,9 +34,9 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
         <View style={styles.band}>
           <View style={[styles.logo, !isTall && styles.logoInLine]}>
             <LogoTile size={isTall ? 72 : 48} isOnBrand />
-            <Text role="heading" variant="display" colour="onBrand" maxFontSizeMultiplier={1.5}>
+            <FittedText role="heading" variant="display" colour="onBrand" inset={NAME_INSET}>
               Binocle
-            </Text>
+            </FittedText>
           </View>
           <Text variant="row" colour="onBrand" style={styles.centred}>
             {t('onboarding.promise')}

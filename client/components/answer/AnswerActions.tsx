@@ -41,5 +41,5 @@ export function AnswerActions({ scan }: { scan: Scan }): ReactNode {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  half: { flexGrow: 1, minWidth: '45%', minHeight: MIN_TARGET },
+  half: { flexGrow: 1, minWidth: '45%', minHeight: MIN_TARGET, paddingHorizontal: 8 },
 });

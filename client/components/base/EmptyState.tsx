@@ -40,7 +40,7 @@ export function EmptyState({ picture, title, text, children }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingVertical: 8 },
+  frame: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingTop: 16, paddingBottom: 8 },
   message: { alignItems: 'center', gap: 8, paddingBottom: 12 },
   centred: { alignSelf: 'stretch', textAlign: 'center' },
 });

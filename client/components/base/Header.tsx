@@ -7,7 +7,7 @@ import { FittedText } from './FittedText.tsx';
 import { IconButton } from './IconButton.tsx';
 
 const GAP = 12;
-const TITLE_LETTER_WIDTH = 12;
+const TITLE_LETTER_WIDTH = 12.5;
 
 type Props = {
   title: string;
