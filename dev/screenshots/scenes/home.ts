@@ -1,5 +1,7 @@
 import type { Scene } from '../scene.ts';
 
+const BATTERY_IN_ANY_LANGUAGE = /^(Batt?er|Paristo|Patarei)/;
+
 export const scenes: Scene[] = [
   { name: 'home-empty', regionId: 'LT-13', play: ({ waitFor }) => waitFor('home.noAnswers') },
   { name: 'home-filled', play: ({ fillHistory }) => fillHistory() },
@@ -7,7 +9,7 @@ export const scenes: Scene[] = [
     name: 'home-suggestions',
     async play({ fill, find }) {
       await fill('describe.label', 'batt');
-      await find(/^Batter/).waitFor();
+      await find(BATTERY_IN_ANY_LANGUAGE).waitFor();
     },
   },
   {
