@@ -42,21 +42,23 @@ export function createItemSearch(ruleSet: RuleSet): ItemSearch {
   };
 }
 
-/** Whole terms first, then names and other terms with a word that starts so. */
+/** Whole terms first, then names that hold what is typed, then other terms that do. */
 function complete(typed: string, entries: Entry[]): ItemRule[] {
   if (!typed) return [];
   const holding = entries.filter(({ terms }) => terms.includes(typed));
   const where = (field: 'name' | 'terms', part: string): Entry[] =>
     holding.filter((entry) => entry[field].includes(part));
 
+  const looksInsideWords = typed.length >= SHORTEST_INSIDE_A_WORD;
   const ranked = new Set([
     ...where('name', `|${typed}|`),
     ...where('terms', `|${typed}|`),
     ...where('name', `|${typed}`),
     ...where('name', ` ${typed}`),
+    ...(looksInsideWords ? where('name', typed) : []),
     ...where('terms', `|${typed}`),
     ...where('terms', ` ${typed}`),
-    ...(typed.length >= SHORTEST_INSIDE_A_WORD ? holding : []),
+    ...(looksInsideWords ? holding : []),
   ]);
   return [...ranked].map(({ rule }) => rule);
 }
