@@ -11,8 +11,14 @@ export async function loadNetwork(model: Uint8Array, threads: number): Promise<R
 
   const session = await InferenceSession.create(model, {
     intraOpNumThreads: threads,
-    // Otherwise idle threads keep their cores busy after each run.
-    extra: { session: { force_spinning_stop: '1' } },
+    extra: {
+      session: {
+        // Otherwise idle threads keep their cores busy after each run.
+        force_spinning_stop: '1',
+        // Work is handed out in smaller pieces, so one slow core holds the others up less.
+        dynamic_block_base: '4',
+      },
+    },
   });
 
   return async (input, shape) => {
