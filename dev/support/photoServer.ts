@@ -5,22 +5,22 @@ import { startProductionServer, type ProductionServer } from './productionServer
 /** Long enough for the first download of the weights. */
 const MODEL_TIMEOUT_MS = 10 * 60 * 1000;
 const POLL_MS = 250;
+const REMINDER_MS = 20_000;
 
 /** The production server, once its real model is ready. */
 export async function startPhotoServer(
   settings?: Record<string, string>,
 ): Promise<ProductionServer> {
   const server = await startProductionServer(settings);
-  const deadline = Date.now() + MODEL_TIMEOUT_MS;
-  let reason = '';
-  while (Date.now() < deadline) {
-    const health = await server.call('/health');
-    if (health.ok) return server;
-    reason = await health.text();
+  for (let waitedMs = POLL_MS; waitedMs <= MODEL_TIMEOUT_MS; waitedMs += POLL_MS) {
     await sleep(POLL_MS);
+    const health = await server.call('/health');
+    const reason = await health.text();
+    if (health.ok) return server;
+    if (waitedMs % REMINDER_MS === 0) console.warn(`Waiting for the photo model: ${reason}`);
   }
   await server.stop();
-  throw new Error(`The photo model did not become ready: ${reason}`);
+  throw new Error('The photo model did not become ready.');
 }
 
 export function postPhoto(
