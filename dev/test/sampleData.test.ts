@@ -1,6 +1,6 @@
 import { CATEGORY_IDS } from '@binocle/common';
 import { expect, test } from 'vitest';
-import { listNearestPoints } from '../../server/models/dropOffModel.ts';
+import { prepareNearestPoints } from '../../server/models/dropOffModel.ts';
 import { listRegions } from '../../server/models/regionModel.ts';
 import { importerForTest } from '../../server/test/dropoff/support/importer.ts';
 import { seedSamplePoints } from '../sampleData/seedSamplePoints.ts';
@@ -14,7 +14,7 @@ async function seededMap() {
 test("every category is found within 25 km of every region's centre", async () => {
   const { database } = await seededMap();
   const lacking = listRegions(database).filter(({ centroidLat: lat, centroidLng: lng }) => {
-    const points = listNearestPoints(database, { lat, lng, radius: 25 });
+    const points = prepareNearestPoints(database)({ lat, lng, radius: 25 });
     return new Set(points.flatMap(({ categories }) => categories)).size < CATEGORY_IDS.length;
   });
   expect(lacking).toEqual([]);

@@ -93,8 +93,8 @@ WHERE NOT removed AND edit.lat IS NOT NULL;
 
 CREATE VIEW unedited_dropoff_points AS
 SELECT id, name, lat, lng, categories, materials, opening_hours, credit, 'curated' AS source
-FROM imported_dropoff_points
-WHERE listed AND id NOT IN (SELECT id FROM dropoff_overrides);
+FROM imported_dropoff_points AS imported
+WHERE listed AND NOT EXISTS (SELECT 1 FROM dropoff_overrides WHERE id = imported.id);
 
 CREATE VIEW dropoff_points AS
 SELECT * FROM unedited_dropoff_points UNION ALL SELECT * FROM edited_dropoff_points;

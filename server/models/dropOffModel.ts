@@ -13,10 +13,9 @@ const BANDS_PER_DEGREE = 100;
 
 // SQL narrows the search on a flat map, so it reaches a little further and haversine decides.
 const FLAT_MAP_MARGIN = 1.01;
-const CANDIDATES = Math.round(MAX_DROPOFF_POINTS * 1.03);
 
-const FIRST_REACH_KM = 2;
-const POINTS_TO_AIM_AT = MAX_DROPOFF_POINTS * 1.3;
+const FIRST_REACH_KM = 1.5;
+const POINTS_TO_AIM_AT = MAX_DROPOFF_POINTS * 1.15;
 
 const SQUARED_KM = `(lat - @lat) * (lat - @lat) * (@kmNorth * @kmNorth)
   + (lng - @lng) * (lng - @lng) * (@kmEast * @kmEast)`;
@@ -31,36 +30,42 @@ const UNEDITED = `unedited_dropoff_points
 const EDITED = `edited_dropoff_points
   WHERE source = 'curated' AND lat BETWEEN @south AND @north AND ${IN_CIRCLE}`;
 
-const COLUMNS = `id, name, lat, lng, categories, materials, opening_hours, credit,
-  ${SQUARED_KM} AS squared_km`;
+const COLUMNS = 'id, name, lat, lng, categories, materials, opening_hours, credit';
 
 /** The curated points within the radius, nearest first, up to the limit of a reply. */
-export function listNearestPoints(database: Database, query: DropOffQuery): DropOffPoint[] {
-  return database
-    .prepare<[object], PointRow>(
-      `SELECT ${COLUMNS} FROM ${UNEDITED} UNION ALL SELECT ${COLUMNS} FROM ${EDITED}
-       ORDER BY squared_km LIMIT ${CANDIDATES}`,
-    )
-    .raw()
-    .all(circle(query, findReachKm(database, query) * FLAT_MAP_MARGIN))
-    .map(toPoint)
-    .map((point) => ({ point, distanceKm: haversineKm(query, point) }))
-    .filter(({ distanceKm }) => distanceKm <= query.radius)
-    .sort((a, b) => a.distanceKm - b.distanceKm)
-    .slice(0, MAX_DROPOFF_POINTS)
-    .map(({ point }) => point);
-}
+export type ListNearestPoints = (query: DropOffQuery) => DropOffPoint[];
 
-/** In a city a full reply lies well inside the radius. This widens a small circle until it does. */
-function findReachKm(database: Database, query: DropOffQuery): number {
-  const count = database.prepare<[object], number>(`SELECT count(*) FROM ${UNEDITED}`).pluck();
-  let reachKm = FIRST_REACH_KM;
-  while (reachKm < query.radius) {
-    const found = Number(count.get(circle(query, reachKm)));
-    if (found >= MAX_DROPOFF_POINTS) return reachKm;
-    reachKm *= Math.sqrt(POINTS_TO_AIM_AT / Math.max(found, 1));
+export function prepareNearestPoints(database: Database): ListNearestPoints {
+  const selectPoints = database
+    .prepare<[object], PointRow>(
+      `SELECT ${COLUMNS} FROM ${UNEDITED} UNION ALL SELECT ${COLUMNS} FROM ${EDITED}`,
+    )
+    .raw();
+  const selectDistancesKm = database
+    .prepare<[object], number>(`SELECT sqrt(${SQUARED_KM}) FROM ${UNEDITED}`)
+    .pluck();
+
+  /** In a city a full reply lies well inside the radius. This widens a small circle to find where. */
+  function findReachKm(query: DropOffQuery): number {
+    let reachKm = FIRST_REACH_KM;
+    while (reachKm < query.radius) {
+      const distancesKm = Float64Array.from(selectDistancesKm.all(circle(query, reachKm))).sort();
+      const lastOfReplyKm = distancesKm[MAX_DROPOFF_POINTS - 1];
+      if (lastOfReplyKm !== undefined) return lastOfReplyKm;
+      reachKm *= Math.sqrt(POINTS_TO_AIM_AT / Math.max(distancesKm.length, 1));
+    }
+    return query.radius;
   }
-  return query.radius;
+
+  return (query) =>
+    selectPoints
+      .all(circle(query, findReachKm(query) * FLAT_MAP_MARGIN))
+      .map(toPoint)
+      .map((point) => ({ point, distanceKm: haversineKm(query, point) }))
+      .filter(({ distanceKm }) => distanceKm <= query.radius)
+      .sort((a, b) => a.distanceKm - b.distanceKm)
+      .slice(0, MAX_DROPOFF_POINTS)
+      .map(({ point }) => point);
 }
 
 function circle({ lat, lng, category }: DropOffQuery, radiusKm: number): object {

@@ -8,7 +8,7 @@ import { ImportError } from '../../../server/importers/ImportError.ts';
 import { importFile } from '../../../server/importers/importFile.ts';
 import { SAME_SITE_KM } from '../../../server/importers/neighbours.ts';
 import { parseCommandLine } from '../../../server/importers/options.ts';
-import { listNearestPoints } from '../../../server/models/dropOffModel.ts';
+import { prepareNearestPoints } from '../../../server/models/dropOffModel.ts';
 import { readCsv } from '../../../server/seeding/dataFiles.ts';
 
 const indexRowSchema = z.object({
@@ -75,7 +75,7 @@ async function check(
   try {
     const { source, records, skipped, sites } = await importFile(database, file, options);
     const again = await importFile(database, file, options);
-    const [point] = listNearestPoints(database, {
+    const [point] = prepareNearestPoints(database)({
       lat: row.lat,
       lng: row.lng,
       radius: SAME_SITE_KM,

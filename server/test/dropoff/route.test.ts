@@ -1,7 +1,7 @@
 import { CATEGORY_IDS, dropOffPointSchema, haversineKm, MAX_DROPOFF_POINTS } from '@binocle/common';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { listNearestPoints } from '../../models/dropOffModel.ts';
+import { prepareNearestPoints } from '../../models/dropOffModel.ts';
 import { serverForTest } from '../support/serverForTest.ts';
 import { bankList, bankRows } from './support/files.ts';
 import { importerForTest } from './support/importer.ts';
@@ -113,7 +113,7 @@ test('in a crowded northern town the reply is the nearest thousand by haversine'
       .filter((km) => km <= radius)
       .sort((a, b) => a - b)
       .slice(0, MAX_DROPOFF_POINTS);
-    expect(distances(listNearestPoints(database, { ...centre, radius }))).toEqual(nearest);
+    expect(distances(prepareNearestPoints(database)({ ...centre, radius }))).toEqual(nearest);
   };
   fc.assert(fc.property(position, fc.constantFrom(2, 10, 25), matchesFullSearch), {
     seed: 8,
