@@ -13,6 +13,7 @@ async function runUntilToldToStop(): Promise<void> {
   try {
     const server = await serve({ settings, identifier, clock, log });
     log(`Binocle is listening on port ${server.port}.`);
+    await server.warmUp();
     await toldToStop;
     await server.stop();
   } finally {

@@ -5,9 +5,11 @@ import path from 'node:path';
 import { createApp } from './app.ts';
 import { openDatabase } from './database/open.ts';
 import type { PhotoIdentifier } from './identification/photoIdentifier.ts';
+import { indexAhead } from './identification/textIndex.ts';
 import { listInheritedFaults } from './models/bundledModel.ts';
 import { createPhotoStore } from './photos/photoStore.ts';
 import { startPurgeJob } from './photos/purgeJob.ts';
+import { loadVocabulary } from './rules/vocabulary.ts';
 import type { Settings } from './settings.ts';
 import type { Clock } from './utils/clock.ts';
 import type { Log } from './utils/log.ts';
@@ -22,6 +24,8 @@ const TIMEOUTS = {
 
 export type RunningServer = {
   port: number;
+  /** Does now what the first descriptions would otherwise wait for. */
+  warmUp: () => Promise<void>;
   /** Finishes the requests in hand first. */
   stop: () => Promise<void>;
 };
@@ -52,5 +56,9 @@ export async function serve(parts: Parts): Promise<RunningServer> {
     database.close();
   }
 
-  return { port: (server.address() as AddressInfo).port, stop };
+  return {
+    port: (server.address() as AddressInfo).port,
+    warmUp: () => indexAhead(loadVocabulary(database)),
+    stop,
+  };
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   createCatalogue,
   createLexicon,
@@ -34,4 +35,13 @@ export function createTextIndex({ items, kinds, names }: Vocabulary): TextIndex 
     languages: LANGUAGES,
     lexiconOf: (language) => lexicons.get(language) ?? indexLanguage(language),
   };
+}
+
+/** Spares the first callers the wait for indexing. Requests are served between languages. */
+export async function indexAhead(vocabulary: Vocabulary): Promise<void> {
+  const { languages, lexiconOf } = createTextIndex(vocabulary);
+  for (const language of languages) {
+    await setImmediate();
+    lexiconOf(language);
+  }
 }
