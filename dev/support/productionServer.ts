@@ -26,6 +26,7 @@ export async function startProductionServer(
     cwd: SERVER_DIR,
     env: {
       ...process.env,
+      MALLOC_ARENA_MAX: '2',
       PORT: '0',
       DATA_DIR: dataDir,
       ADDRESS_LIMIT_PER_HOUR: '1000000',

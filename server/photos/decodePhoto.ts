@@ -5,6 +5,9 @@ import { ApiError } from '../utils/ApiError.ts';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
+// No photo is decoded twice, and the cache would keep each one's decoder: up to 100 MB apiece.
+sharp.cache(false);
+
 /** An upright square of RGB pixels, which is all that the server keeps of an upload. */
 export type Photo = { pixels: Buffer; sizePx: number };
 

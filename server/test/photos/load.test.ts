@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { PHOTO_MAX_BYTES } from '@binocle/common';
 import { expect, onTestFinished, test } from 'vitest';
 import { MAX_PHOTOS_IN_HAND } from '../../middleware/photoAdmission.ts';
 import { createPhotoQueue, MAX_WAIT_MS } from '../../photos/photoQueue.ts';
@@ -36,6 +37,18 @@ test('photos beyond what the server can hold get 503 without waiting for the mod
     ({ status, body, headers }) => `${status} ${body.error.code} ${headers.has('Retry-After')}`,
   );
   expect(new Set(outcomes)).toEqual(new Set(['503 busy true']));
+});
+
+test('only eight photos of the largest size are held at once', async () => {
+  const server = await serverForTest();
+  const release = server.identifier.hold();
+  const largest = Buffer.concat([jpeg], PHOTO_MAX_BYTES - 1);
+  const replies = Array.from({ length: 9 }, () => server.postPhoto(largest));
+
+  await Promise.race(replies);
+  release();
+
+  expect((await Promise.all(replies)).filter(({ status }) => status === 200)).toHaveLength(8);
 });
 
 test('every photo that was let in is answered', async () => {
