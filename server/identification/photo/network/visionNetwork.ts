@@ -14,7 +14,7 @@ const PATCH_COUNT = (PHOTO_SIZE_PX / PATCH_SIZE_PX) ** 2;
 
 // Merging earlier than this strays from the full network, and merging later saves little.
 const MERGING_LAYERS = [5, 6, 7, 8];
-const MERGES_PER_LAYER = 24;
+const MERGES_PER_LAYER = 32;
 
 /** An ONNX model from RGB pixels of shape [1, 224, 224, 3], each 0 to 255, to the photo's vector. */
 export function describeVisionNetwork(readWeight: ReadWeight): Uint8Array {
