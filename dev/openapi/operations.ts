@@ -25,12 +25,10 @@ export const json = (schema: z.ZodType): Record<string, { schema: z.ZodType }> =
 });
 
 const photoFormSchema = identifyContextSchema.extend({
-  photo: z
-    .string()
-    .meta({
-      format: 'binary',
-      description: 'JPEG, PNG or WebP, of at most 5 MB and 16 megapixels',
-    }),
+  photo: z.string().meta({
+    format: 'binary',
+    description: 'JPEG, PNG or WebP, of at most 5 MB and 16 megapixels',
+  }),
 });
 
 export const OPERATIONS: Operation[] = [
