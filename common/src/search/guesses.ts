@@ -1,5 +1,7 @@
+import { HARMFUL_CATEGORY_IDS } from '../contracts/category.ts';
 import type { MaterialId } from '../contracts/dropoff.ts';
 import { STATES, SUBSTANCES, type State, type Substance } from '../contracts/ruleSet.ts';
+import { MATERIAL_CATEGORIES } from '../materials.ts';
 import type { Catalogue, CatalogueItem } from './catalogue.ts';
 import type { Mention } from './mentions.ts';
 import {
@@ -11,17 +13,6 @@ import {
 } from './weights.ts';
 import type { Word } from './words.ts';
 
-const HARMFUL_MATERIALS: (MaterialId | null)[] = [
-  'batteries',
-  'car_batteries',
-  'bulbs',
-  'medicines',
-  'paint',
-  'chemicals',
-  'engine_oil',
-  'small_appliances',
-  'large_appliances',
-];
 const LARGE_MATERIALS: (MaterialId | null)[] = ['bulky', 'wood'];
 const NATURAL_MATERIALS: (MaterialId | null)[] = ['food', 'garden'];
 
@@ -33,7 +24,8 @@ export type Surroundings = { qualifiers: Word[]; items: CatalogueItem[] };
 export const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
 export const isHarmful = ({ kind }: CatalogueItem): boolean =>
-  HARMFUL_MATERIALS.includes(kind.material);
+  kind.material !== null &&
+  MATERIAL_CATEGORIES[kind.material].some((id) => HARMFUL_CATEGORY_IDS.includes(id));
 
 export const isLastResort = ({ itemKey }: CatalogueItem): boolean =>
   SUBSTANCES.some((substance) => itemKey === `other_${substance}`);

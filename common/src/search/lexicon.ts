@@ -14,11 +14,11 @@ export type KnownWord = { text: string; stem: string; endsTerms: Term[] };
 
 /** The terms of one language, indexed for every way in which the matcher looks them up. */
 export type Lexicon = {
-  language: Language;
   grammar: Grammar;
   findMeaning: Meanings['find'];
   /** The terms with these words in any inflection and order, with or without spaces. */
   findTerms: (words: string[]) => Term[];
+  isTerm: (words: string[]) => boolean;
   knows: (word: string) => boolean;
   /** Known words with the same first two letters. */
   startingLike: (stem: string) => KnownWord[];
@@ -68,10 +68,10 @@ export function createLexicon(items: NamedItem[], language: Language): Lexicon {
   }
 
   return {
-    language,
     grammar,
     findMeaning: meanings.find,
     findTerms: (words) => keysOf(words).flatMap((key) => termsByKey.get(key) ?? []),
+    isTerm: (words) => keysOf(words).some((key) => termsByKey.has(key)),
     knows: (word) => stems.has(stemOf(word)) || termsByKey.has(stemOf(word)),
     startingLike: (stem) => byStart.get(stem.slice(0, 2)) ?? [],
     endingLike: (stem) => byEnd.get(stem.slice(-2)) ?? [],

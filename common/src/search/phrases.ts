@@ -3,9 +3,6 @@ import type { Meaning } from './meanings.ts';
 import { CERTAINTY } from './weights.ts';
 import { describesItem, type Word } from './words.ts';
 
-const isTerm = (words: Word[], lexicon: Lexicon): boolean =>
-  lexicon.findTerms(words.map(({ text }) => text)).length > 0;
-
 /** The word for the thing itself, which is in the first phrase that names anything. */
 export function findHead(words: Word[], lexicon: Lexicon): Word | undefined {
   for (const clause of splitAt(['link'], words)) {
@@ -36,14 +33,14 @@ function findSharedHead(first: Word, phrases: Word[][], lexicon: Lexicon): Word 
 function findHeadOfPhrase(phrase: Word[], lexicon: Lexicon): Word | undefined {
   const namesThing = (run: Word[]): boolean =>
     run.every(({ certainty }) => certainty >= CERTAINTY.typo) &&
-    run.some((word, at) => !word.meaning && isTerm(run.slice(at), lexicon));
+    run.some((word, at) => !word.meaning && lexicon.isTerm(run.slice(at).map(({ text }) => text)));
 
   const run = splitAt(['filler'], phrase).find(namesThing) ?? phrase;
   const standsAlone = (word: Word): boolean =>
     run.every((other) => other === word || other.meaning !== word.meaning);
   const nouns = run.filter(
     (word) =>
-      !word.meaning || (describesItem(word) && standsAlone(word) && isTerm([word], lexicon)),
+      !word.meaning || (describesItem(word) && standsAlone(word) && lexicon.isTerm([word.text])),
   );
   return nouns.findLast((word) => !meansLeftovers(word)) ?? nouns.at(-1);
 }

@@ -37,8 +37,6 @@ const toPieces = ([start, end]: Split, certainty: number): [Piece, Piece] => [
   { text: end, certainty },
 ];
 
-const isTerm = (word: string, lexicon: Lexicon): boolean => lexicon.findTerms([word]).length > 0;
-
 function isQualifier(word: string, lexicon: Lexicon): boolean {
   const role = lexicon.findMeaning([word])?.role;
   return role === 'substance' || role === 'state';
@@ -47,7 +45,7 @@ function isQualifier(word: string, lexicon: Lexicon): boolean {
 function splitIntoKnownParts(splits: Split[], lexicon: Lexicon): [Piece, Piece] | undefined {
   const canStart = (start: string): boolean =>
     isQualifier(start, lexicon) || (start.length >= SHORTEST_PART && lexicon.knows(start));
-  const split = splits.find(([start, end]) => isTerm(end, lexicon) && canStart(start));
+  const split = splits.find(([start, end]) => lexicon.isTerm([end]) && canStart(start));
   if (!split) return undefined;
   // Short words turn up inside others by chance.
   const isClear = lexicon.grammar.joinsNouns && split[1].length >= SHORTEST_LONE_PART;
@@ -57,7 +55,7 @@ function splitIntoKnownParts(splits: Split[], lexicon: Lexicon): [Piece, Piece] 
 function splitOffKnownPart(splits: Split[], lexicon: Lexicon): Piece[] | undefined {
   if (!lexicon.grammar.joinsNouns) return undefined;
   const standsAlone = (part: string): boolean =>
-    part.length >= SHORTEST_LONE_PART && isTerm(part, lexicon);
+    part.length >= SHORTEST_LONE_PART && lexicon.isTerm([part]);
   const long = splits.filter((parts) => parts.every((part) => part.length >= SHORTEST_PART));
   const split =
     long.find(([, end]) => standsAlone(end)) ??
@@ -65,7 +63,7 @@ function splitOffKnownPart(splits: Split[], lexicon: Lexicon): Piece[] | undefin
   if (split) return toPieces(split, CERTAINTY.halfKnownCompound);
 
   const shortHead = long.find(
-    ([start, end]) => start.length >= SHORTEST_LONE_PART && isTerm(end, lexicon),
+    ([start, end]) => start.length >= SHORTEST_LONE_PART && lexicon.isTerm([end]),
   );
   return shortHead && toPieces(shortHead, CERTAINTY.shortHead);
 }

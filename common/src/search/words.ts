@@ -64,7 +64,7 @@ function dropDestination(words: Word[], lexicon: Lexicon): Word[] {
   const before = words.slice(0, start);
   const end = words.findIndex(({ meaning }, at) => at > start && meaning?.role !== 'destination');
   const phrase = words.slice(start, end);
-  const isTerm = lexicon.findTerms(phrase.map(({ text }) => text)).length > 0;
+  const isTerm = lexicon.isTerm(phrase.map(({ text }) => text));
   const namesItem = (word: Word): boolean =>
     isTerm ? !word.meaning && lexicon.knows(word.text) : describesItem(word);
   if (before.some(namesItem)) return before;
