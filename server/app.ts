@@ -15,9 +15,12 @@ import { regionRoutes } from './routes/regionRoutes.ts';
 import { ruleSetRoutes } from './routes/ruleSetRoutes.ts';
 import { watchRulebook } from './rules/rulebook.ts';
 
-export function createApp(parts: AppParts): Express {
+export function createApp(
+  parts: AppParts,
+  currentRulebook = watchRulebook(parts.database),
+): Express {
   shortenLockWait(parts.database);
-  const context: Context = { ...parts, currentRulebook: watchRulebook(parts.database) };
+  const context: Context = { ...parts, currentRulebook };
 
   const app = express();
   app.set('etag', false);

@@ -9,7 +9,7 @@ import { indexAhead } from './identification/textIndex.ts';
 import { listInheritedFaults } from './models/bundledModel.ts';
 import { createPhotoStore } from './photos/photoStore.ts';
 import { startPurgeJob } from './photos/purgeJob.ts';
-import { loadVocabulary } from './rules/vocabulary.ts';
+import { watchRulebook } from './rules/rulebook.ts';
 import type { Settings } from './settings.ts';
 import type { Clock } from './utils/clock.ts';
 import type { Log } from './utils/log.ts';
@@ -45,7 +45,9 @@ export async function serve(parts: Parts): Promise<RunningServer> {
   const photoStore = createPhotoStore(database, path.join(settings.dataDir, 'uploads'), clock);
   const stopPurging = await startPurgeJob(photoStore, log);
 
-  const server = createServer(TIMEOUTS, createApp({ ...parts, database, photoStore }));
+  const currentRulebook = watchRulebook(database);
+  const app = createApp({ ...parts, database, photoStore }, currentRulebook);
+  const server = createServer(TIMEOUTS, app);
   await once(server.listen(settings.port), 'listening');
 
   async function stop(): Promise<void> {
@@ -58,7 +60,7 @@ export async function serve(parts: Parts): Promise<RunningServer> {
 
   return {
     port: (server.address() as AddressInfo).port,
-    warmUp: () => indexAhead(loadVocabulary(database)),
+    warmUp: () => indexAhead(currentRulebook().textIndex),
     stop,
   };
 }

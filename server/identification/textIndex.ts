@@ -38,8 +38,7 @@ export function createTextIndex({ items, kinds, names }: Vocabulary): TextIndex 
 }
 
 /** Spares the first callers the wait for indexing. Requests are served between languages. */
-export async function indexAhead(vocabulary: Vocabulary): Promise<void> {
-  const { languages, lexiconOf } = createTextIndex(vocabulary);
+export async function indexAhead({ languages, lexiconOf }: TextIndex): Promise<void> {
   for (const language of languages) {
     await setImmediate();
     lexiconOf(language);
